@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, tones, type Tone } from '@/config/colors';
+import { softShadow, target } from '@/config/layout';
+import { radius, space } from '@/config/spacing';
+import { useLayout } from '@/hooks/useLayout';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const HEIGHT = 54;
+
+interface IconButtonProps extends TouchableProps {
+  icon: IconName;
+}
+
+interface ButtonProps extends IconButtonProps {
+  variant?: 'filled' | 'outline';
+  tone?: Tone;
+}
+
+export function Button({
+  label,
+  icon,
+  variant = 'filled',
+  tone = tones.main,
+  style,
+  children,
+  ...rest
+}: ButtonProps): ReactElement {
+  const { scale } = useLayout();
+  const filled = variant === 'filled';
+  const ink = filled ? colors.onInk : tone.ink;
+  return (
+    <Touchable
+      label={label}
+      style={[
+        styles.button,
+        {
+          minHeight: HEIGHT * scale,
+          borderRadius: radius.lg * scale,
+          borderColor: tone.ink,
+          backgroundColor: filled ? tone.ink : colors.card,
+        },
+        rest.disabled && styles.disabled,
+        style,
+      ]}
+      {...rest}
+    >
+      <Icon name={icon} size={22 * scale} color={ink} />
+      <Text variant="heading" color={ink} centred style={styles.label}>
+        {label}
+      </Text>
+      {children}
+    </Touchable>
+  );
+}
+
+export function IconButton({ icon, style, ...rest }: IconButtonProps): ReactElement {
+  const size = target.button * useLayout().scale;
+  return (
+    <Touchable
+      style={[styles.round, { width: size, height: size }, rest.disabled && styles.disabled, style]}
+      {...rest}
+    >
+      <Icon name={icon} size={size / 2} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderWidth: 2,
+  },
+  label: { flexShrink: 1 },
+  disabled: { opacity: 0.45 },
+  round: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+    ...softShadow,
+  },
+});

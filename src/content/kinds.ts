@@ -92,10 +92,10 @@ export const KINDS: readonly Kind[] = [
     pictures: ['flying_saucer', 'helicopter', 'plane', 'rocket', 'small_plane'],
   },
   {
-    // One piece each: no socks or gloves.
+    // All blue, and none a pair like socks.
     id: 'clothes',
     family: 'thing',
-    pictures: ['cap', 'coat', 'dress', 'jeans', 'scarf', 'shorts', 't_shirt'],
+    pictures: ['cap', 'coat', 'dress', 'jeans', 'shorts', 't_shirt'],
   },
   {
     id: 'instruments',

@@ -16,6 +16,7 @@ export const palette = {
   grass: '#ABD87E',
   grassDeep: '#98CD6C',
   grassShade: '#7FBB5B',
+  lawn: '#8AC662',
   leafLight: '#8CCB55',
   leaf: '#5BA847',
   leafShade: '#3E8A44',

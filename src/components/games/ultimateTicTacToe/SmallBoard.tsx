@@ -1,0 +1,144 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Path, Rect } from 'react-native-svg';
+
+import { colors, tones } from '@/config/colors';
+import type { Claim } from '@/games/claims';
+import type { Outcome, Side } from '@/games/contract';
+import { moveAt, placeOf, SPAN } from '@/games/ultimateTicTacToe';
+import { i18n, say } from '@/i18n';
+import { at } from '@/lib/lists';
+
+import type { GameBoardProps } from '../contract';
+import { Drawing } from '../Drawing';
+import { squareAt } from '../grid';
+import { GLOW, withLastMove } from '../lastMove';
+import { MoveSpot, type SpotProps } from '../MoveSpot';
+import { SIDE_TONES, SideMark } from '../SideMark';
+
+function placeName(place: number): string {
+  return at(i18n.t('games.ultimate_ttt.places', { returnObjects: true }), place);
+}
+
+interface SquareProps extends SpotProps {
+  owner: Claim;
+  name: string;
+  size: number;
+}
+
+const Square = memo(function Square({ owner, name, size, ...spot }: SquareProps): ReactElement {
+  const { board, cell } = placeOf(spot.move);
+  const label = say({
+    key: owner ? 'games.ultimate_ttt.taken' : 'games.ultimate_ttt.empty',
+    values: { board: placeName(board), cell: placeName(cell), name },
+  });
+  return (
+    <MoveSpot {...spot} label={label} style={squareAt(cell, { columns: SPAN, square: size })}>
+      <View
+        style={[
+          styles.tile,
+          { borderRadius: size * 0.24 },
+          spot.isLegal && styles.legal,
+          spot.isLast && styles.last,
+        ]}
+      >
+        {owner && <SideMark side={owner} size={size * 0.64} />}
+      </View>
+    </MoveSpot>
+  );
+});
+
+const Backdrop = memo(function Backdrop({
+  openTo,
+  size,
+}: Pick<Props, 'openTo' | 'size'>): ReactElement {
+  const tone = openTo && SIDE_TONES[openTo];
+  return (
+    <Drawing layer width={size} viewBox="0 0 90 90">
+      <Rect
+        x={1}
+        y={1}
+        width={88}
+        height={88}
+        rx={9.5}
+        fill={tone?.ink ?? tones.quiet.tint}
+        stroke={tone?.ink ?? tones.quiet.tint}
+        strokeWidth={2}
+        fillOpacity={tone ? 0.3 : 1}
+      />
+      {!tone && (
+        <Path
+          d="M30 7v76M60 7v76M7 30h76M7 60h76"
+          stroke={colors.strongBorder}
+          strokeOpacity={0.5}
+          strokeLinecap="round"
+        />
+      )}
+    </Drawing>
+  );
+});
+
+interface Props extends Pick<GameBoardProps<unknown>, 'names' | 'onMove'> {
+  board: number;
+  cells: readonly Claim[];
+  result: Outcome | null;
+  /** The side that may play here now. */
+  openTo: Side | null;
+  lastCell: number | null;
+  size: number;
+}
+
+export const SmallBoard = memo(function SmallBoard({
+  board,
+  cells,
+  result,
+  openTo,
+  lastCell,
+  names,
+  size,
+  onMove,
+}: Props): ReactElement {
+  if (result && result !== 'draw') {
+    const isLast = lastCell !== null;
+    const label = say({
+      key: 'games.ultimate_ttt.won',
+      values: { board: placeName(board), name: names[result] },
+    });
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={withLastMove(label, isLast)}
+        style={[
+          styles.won,
+          { borderRadius: size * 0.115, backgroundColor: SIDE_TONES[result].tint },
+          isLast && { borderWidth: size * 0.05 },
+        ]}
+      />
+    );
+  }
+  return (
+    <>
+      <Backdrop openTo={openTo} size={size} />
+      {cells.map((owner, cell) => (
+        <Square
+          key={cell}
+          move={moveAt(board, cell)}
+          owner={owner}
+          name={owner ? names[owner] : ''}
+          isLegal={openTo !== null && !owner}
+          isLast={cell === lastCell}
+          size={size / SPAN}
+          onMove={onMove}
+        />
+      ))}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { width: '84%', height: '84%', alignItems: 'center', justifyContent: 'center' },
+  legal: { backgroundColor: colors.card },
+  last: { backgroundColor: GLOW },
+  won: { flex: 1, borderColor: GLOW },
+});

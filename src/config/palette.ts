@@ -8,7 +8,7 @@ export const palette = {
   nightLight: '#56639B',
   snow: '#F7FBFF',
   snowShade: '#D9E7F4',
-  mist: '#E6EDF3',
+  mist: '#EAF0FC',
 
   farHill: '#B7DCC0',
   grassPale: '#D3EAA6',

@@ -46,7 +46,11 @@ export const Landscape = memo(function Landscape(props: Props): ReactElement {
   const { width, height, horizon } = props;
   return (
     <View style={styles.backdrop}>
-      <LinearGradient colors={SKY} style={[styles.backdrop, { width, height: horizon }]} />
+      <LinearGradient
+        colors={SKY}
+        locations={[0, 0.45, 0.85]}
+        style={[styles.backdrop, { width, height: horizon }]}
+      />
       {height > horizon && (
         <Illustration
           layers={scenery(props)}

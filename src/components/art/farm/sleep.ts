@@ -1,11 +1,11 @@
 import { palette } from '@/config/palette';
 import { at, sum } from '@/lib/lists';
 
-import { type Layer, line, wash } from './drawing';
-import { box, dots, stamp } from './shapes';
+import { fill, type Layer, line, wash } from './drawing';
+import { box, oval, stamp } from './shapes';
 
 /** How a sleeping colour is mixed. The three shares add up to one. */
-const SHARES = { colour: 0.32, grey: 0.22, mist: 0.46 };
+const SHARES = { colour: 0.38, grey: 0.1, mist: 0.52 };
 
 function channels(hex: string): number[] {
   return [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16));
@@ -22,7 +22,9 @@ function drain(hex: string): string {
 
 /** A place with its colours drained, tucked into mist and snoring gently. */
 export function putToSleep(layers: readonly Layer[]): Layer[] {
-  const drift = box(-46, -8, 92, 16, 8) + dots(12, [-20, -7], [-2, -10, 1.3], [18, -5]);
+  const billow = oval(0, 0, 30, 9) + oval(-10, -6, 13, 10) + oval(8, -7, 15, 12);
+  const wisp = box(-24, -7, 36, 7, 3.5) + box(-12, -2, 38, 7, 3.5);
+  const bank = stamp(billow, [32, 155], [70, 165, 1.1], [120, 169], [170, 165, 1.1], [208, 155]);
   const snores = stamp(
     'M-6 -7L6 -7L-6 7L6 7',
     [176, 44, 0.75, -10],
@@ -35,8 +37,14 @@ export function putToSleep(layers: readonly Layer[]): Layer[] {
       fill: layer.fill && drain(layer.fill),
       stroke: layer.stroke && drain(layer.stroke),
     })),
-    wash('mist', 0.75, stamp(drift, [56, 156, 1.2], [186, 152, 1.15], [124, 168, 1.2])),
-    wash('white', 0.75, stamp(drift, [48, 160], [192, 158], [34, 66, 0.7], [206, 100, 0.7])),
+    wash(
+      'white',
+      0.6,
+      stamp(wisp, [29, 108], [211, 114]),
+      stamp(billow, [56, 151, 1.1], [186, 151, 1.1]),
+    ),
+    fill('snowShade', stamp(bank, [1, 1.8]), oval(120, 169, 70, 9)),
+    fill('mist', bank),
     line('white', 8.5, snores),
     line('nightLight', 3.8, snores),
   ];

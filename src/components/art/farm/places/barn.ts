@@ -59,7 +59,7 @@ function bale(): Layer[] {
 function hen(asleep: boolean): Layer[] {
   return [
     line('orange', 1.8, 'M-3 -6L-3 0L0 0M3 -6L3 0L6 0'),
-    fill('red', dots(2.6, [5, -31], [9, -32.5], [12.5, -30.5], [14, -19.5, 0.9])),
+    fill('redLight', dots(2.6, [5, -31], [9, -32.5], [12.5, -30.5], [14, -19.5, 0.9])),
     fill('orange', 'M14 -27L21 -24L14 -21Z'),
     fill(
       'white',
@@ -80,8 +80,9 @@ export function barn(asleep: boolean): Layer[] {
     ...walls(),
     ...openings(),
     ...put(bale(), [180, 156], [211, 154], [195, 137]),
-    ...put(hen(asleep), [42, 158]),
-    ...put(chick('yellow', 'yellowShade', asleep), [72, 158, 0.7]),
+    ...put(hen(asleep), [40, 161, 0.9]),
+    line('orange', 1.3, 'M69 153L69 158L71 158M73 153L73 158L75 158'),
+    ...put(chick('yellow', 'yellowShade', asleep), [71, 154.5, 0.7]),
     fill('leaf', stamp(TUFT, [56, 166, 0.7], [184, 166, 0.7])),
     ...put(flower('white', 'yellow'), [17, 151, 0.6]),
   ];

@@ -1,6 +1,6 @@
 import { fill, type Layer, line, plump, put, wash } from '../drawing';
 import { chick, eyes, LEAF, turf } from '../motifs';
-import { box, dots, oval, stamp } from '../shapes';
+import { box, dots, oval, row, type Spot, stamp } from '../shapes';
 
 function stalk(): Layer[] {
   return [
@@ -24,21 +24,19 @@ function scarecrow(asleep: boolean): Layer[] {
   const straw = 'M-4 0L-7 -9L-2 -6L0 -11L2 -6L7 -9L4 0Z';
   return [
     wash('soilShade', 0.3, oval(1, 0, 16, 3.5)),
-    line('woodShade', 5, 'M0 -1L0 -50'),
+    line('soilShade', 5, 'M0 -1L0 -50'),
     plump(
-      'yellowLight',
+      'yellowShade',
       1,
-      stamp(straw, [-33, -62, 1, -90], [33, -62, 1, 90], [-9, -19, 1, 185], [9, -19, 1, 175]),
+      stamp(straw, [-32, -62, 1, -90], [32, -62, 1, 90], [-13, -87, 1, -120], [13, -87, 1, 120]),
     ),
-    plump('red', 3, 'M-33 -67L33 -67L33 -57L13 -54L13 -42L-13 -42L-13 -54L-33 -57Z'),
-    line('redLight', 1.6, 'M-27 -67L-27 -56M-19 -67L-19 -55M27 -67L27 -56M19 -67L19 -55'),
-    plump(
-      'blue',
-      3,
-      'M-8 -55L8 -55L9 -45L13 -43L15 -20L4 -20L0 -31L-4 -20L-15 -20L-13 -43L-9 -45Z',
-    ),
-    line('blueShade', 3, 'M-7 -55L-8 -67M7 -55L8 -67'),
-    fill('yellow', dots(1.6, [-6, -53], [6, -53]), box(5, -34, 7, 7, 1.5)),
+    plump('yellowLight', 1, stamp(straw, [-11, -29, 1, 195], [0, -28, 1, 180], [11, -29, 1, 165])),
+    plump('blue', 3, 'M-32 -66L32 -66L32 -57L12 -54L17 -29Q0 -25 -17 -29L-12 -54L-32 -57Z'),
+    plump('blueShade', 3, 'M32 -57L12 -54L17 -29L12 -28L9 -55Z'),
+    line('blueLight', 3.5, 'M-31 -66L-31 -57M31 -66L31 -57'),
+    fill('redLight', box(-13, -39, 8, 8, 1.5)),
+    fill('yellow', dots(1.8, [0, -49], [0, -42], [0, -35])),
+    plump('red', 2, 'M-11 -67L11 -67Q7 -59 0 -55Q-7 -59 -11 -67Z'),
     fill('sandShade', oval(0, -80, 16, 15)),
     fill('sandLight', oval(-1, -81, 15, 14)),
     fill('pinkLight', dots(3, [-10, -76], [9, -76])),
@@ -48,7 +46,7 @@ function scarecrow(asleep: boolean): Layer[] {
     fill('woodLight', 'M-14 -92C-14 -113 13 -113 14 -92Z'),
     fill('red', 'M-13.4 -98Q0 -101 13.2 -98L14 -92L-14 -92Z'),
     plump('wood', 3, 'M-25 -87Q0 -100 25 -89Q0 -92 -25 -87Z'),
-    ...put(chick('nightLight', 'night', asleep), [-29, -68, 0.7]),
+    ...put(chick('nightLight', 'night', asleep), [-29, -67, 0.7]),
   ];
 }
 
@@ -62,27 +60,47 @@ function pumpkin(): Layer[] {
 }
 
 function field(): Layer[] {
-  const ears = [22, 38, 54, 70, 86, 103, 120, 137, 154, 170, 186, 202, 218].map((x) => {
-    const fromMiddle = (x - 120) / 100;
-    return stamp(LEAF, [x, 106 + fromMiddle ** 2 * 26, 2.7, fromMiddle * 12]);
-  });
+  const mound = 'M-13 2Q0 -9 13 2Q0 7 -13 2Z';
+  /** A far row of ripe ears that bends round the back of the field. */
+  const ears = (top: number, count: number): string =>
+    stamp(
+      LEAF,
+      ...row(126 - count * 6, top, 12, count).map(([x, y]): Spot => {
+        const fromMiddle = (x - 120) / 100;
+        return [x, y + fromMiddle ** 2 * 18, 1.9, fromMiddle * 10];
+      }),
+    );
   return [
-    fill('yellowLight', ...ears, 'M18 136Q20 88 120 88Q220 88 222 136Z'),
-    fill('yellow', stamp(ears.join(''), [5, 36, 0.96 * 0.85], [32, 36, 0.96 * 0.85])),
+    fill('yellowLight', ears(112, 16)),
+    fill('yellow', ears(124, 17), oval(120, 130, 100, 22)),
     fill('wood', oval(120, 143, 108, 25)),
     fill('woodLight', oval(120, 140, 108, 24)),
-    line('wood', 2, 'M26 136Q120 120 214 136M30 147Q120 132 210 147M62 156Q120 146 178 156'),
+    fill(
+      'wood',
+      stamp(
+        mound,
+        [56, 134],
+        [186, 134],
+        [30, 146],
+        [211, 146],
+        [87, 138, 0.7],
+        [152, 136, 0.7],
+        [96, 154, 0.7],
+        [144, 154, 0.7],
+      ),
+    ),
   ];
 }
 
 export function cornfield(asleep: boolean): Layer[] {
+  const sprout = stamp(LEAF, [0, 0, 0.6, -42], [0, 0, 0.7, 36]);
   return [
     ...turf(),
     ...field(),
-    ...put(stalk(), [62, 130, 1.25, -4], [180, 130, 1.28, 4]),
-    ...put(stalk(), [33, 143, 1.1, -6], [208, 143, 1.08, 6]),
-    ...put(stalk(), [78, 155, 0.78, -2], [164, 153, 0.76, 3]),
-    ...put(scarecrow(asleep), [119, 152, 1.3, 2]),
-    ...put(pumpkin(), [192, 161], [50, 160, 0.75]),
+    ...put(stalk(), [56, 134, 1.32, -3], [186, 134, 1.34, 3]),
+    ...put(stalk(), [29, 146, 1.02, -5], [212, 146, 1, 5]),
+    fill('leaf', stamp(sprout, [87, 137], [152, 135], [96, 153], [144, 153])),
+    ...put(scarecrow(asleep), [119, 148, 1.28, 2]),
+    ...put(pumpkin(), [177, 158, 1.1], [64, 157, 0.85]),
   ];
 }

@@ -1,5 +1,5 @@
 import { fill, type Layer, line, type Paint, plump, put } from '../drawing';
-import { bush, flower, LEAF, tree, turf } from '../motifs';
+import { flower, LEAF, tree, turf } from '../motifs';
 import { dots, oval, row, type Spot, stamp, wheel } from '../shapes';
 
 const ROSES: Spot[] = [
@@ -30,10 +30,13 @@ function roseArch(): Layer[] {
     line('pinkLight', 1.5, 'M0 0C-3 0 -2 -4 1 -3.5C5 -2 3 4 -1 3.5Q-5 3 -5.5 -1'),
   ];
   const leaves = (turn: number): string =>
-    stamp(stamp(LEAF, ...wheel(0, 0, 3)), ...ROSES.map(([x, y]): Spot => [x, y, 1, turn + x * y]));
+    stamp(
+      stamp(LEAF, ...wheel(0, 0, 3)),
+      ...ROSES.map(([x, y]): Spot => [x, y, 0.82, turn + x * y]),
+    );
   return [
-    line('creamShade', 8, 'M90 134L90 66C90 20 150 20 150 66L150 134'),
-    line('white', 4.5, 'M89 134L89 66C89 19 149 19 149 66L149 134'),
+    line('wood', 8, 'M90 134L90 66C90 20 150 20 150 66L150 134'),
+    line('woodLight', 4.5, 'M89 134L89 66C89 19 149 19 149 66L149 134'),
     fill('leafShade', leaves(0)),
     fill('leaf', leaves(60)),
     ...put(rose, ...ROSES),
@@ -86,6 +89,7 @@ function butterfly(): Layer[] {
     fill('purple', dots(5.2, [-5.5, -3], [5.5, -3])),
     fill('white', dots(1.6, [-6.5, -3.5], [6.5, -3.5])),
     line('night', 2, 'M0 -5L0 5'),
+    line('night', 0.8, 'M-3 -11Q0 -10 0 -5Q0 -10 3 -11'),
   ];
 }
 
@@ -93,21 +97,27 @@ export function garden(asleep: boolean): Layer[] {
   const beds = stamp(oval(0, 0, 40, 12), [55, 146], [185, 146]);
   return [
     ...turf(),
-    ...put(tree('pinkShade', 'pink', 'pinkLight'), [41, 124, 1.08]),
-    ...put(flower('white', 'yellow'), [22, 72, 0.6], [56, 46, 0.6], [44, 78, 0.55], [62, 68, 0.5]),
-    ...put(bush(), [120, 120, 1.3], [190, 124, 1.3]),
+    ...put(tree('pinkShade', 'pink', 'pinkLight'), [40, 106, 1.02]),
+    ...put(flower('white', 'yellow'), [24, 60, 0.6], [50, 27, 0.65], [33, 39, 0.6], [58, 52, 0.65]),
+    fill(
+      'leafShade',
+      dots(19, [27, 113], [50, 108], [72, 111], [168, 110], [190, 106], [213, 113]),
+    ),
     ...fence(),
-    fill('sand', 'M98 126L142 126Q140 152 156 171.6Q120 174.6 84 171.6Q100 152 98 126Z'),
+    fill(
+      'sand',
+      'M98 126L106 113L134 113L142 126Q140 152 156 171.6Q120 174.6 84 171.6Q100 152 98 126Z',
+    ),
     fill('sandShade', oval(116, 141, 8, 2.6), oval(125, 151, 9, 3), oval(114, 162, 10, 3.4)),
     ...gate(),
     ...roseArch(),
     fill('soilShade', stamp(beds, [0, 3])),
     fill('soil', beds),
     ...put(sunflower(), [186, 142, 1.12, 2], [211, 146, 0.82, 7]),
-    ...put(tulip('pink', 'pinkShade'), [28, 149, 1.05, -8], [56, 154, 1.15], [82, 149, 1, 6]),
+    ...put(tulip('pink', 'pinkShade'), [29, 149, 1.05, -8], [52, 152, 1.2], [75, 149, 1, 4]),
     ...put(tulip('purple', 'purpleShade'), [161, 150, 1, -5]),
-    ...put(flower('white', 'yellow'), [41, 153, 0.8], [71, 154, 0.75], [175, 152, 0.8]),
-    ...put(wateringCan(), [203, 162, 0.95]),
+    ...put(flower('white', 'yellow'), [38, 154, 0.7], [67, 155, 0.7], [173, 153, 0.7]),
+    ...put(wateringCan(), [207, 160, 0.9]),
     ...(asleep ? [] : put(butterfly(), [178, 22, 1.1, 20])),
   ];
 }

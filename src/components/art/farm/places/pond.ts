@@ -1,6 +1,6 @@
 import { fill, type Layer, line, plump, put } from '../drawing';
 import { bush, chick, eyes, flower, LEAF, TUFT } from '../motifs';
-import { box, dots, oval, stamp } from '../shapes';
+import { dots, oval, stamp } from '../shapes';
 
 function water(): Layer[] {
   const bank =
@@ -13,40 +13,48 @@ function water(): Layer[] {
     plump('sand', 10, stamp(shore, [121, 123])),
     fill('deepWater', stamp(shore, [121, 123])),
     fill('water', stamp(shore, [121, 125.6, 0.94])),
-    line(
-      'waterLight',
-      2,
-      'M104 129Q138 139 172 128M62 132Q78 137 94 132M96 99L110 99M122 149L140 149M147 149L151 149M188 113L200 113',
-    ),
+    line('waterLight', 2, 'M72 103L84 103M122 149L140 149M147 149L151 149M52 112L64 112'),
   ];
 }
 
 function willow(): Layer[] {
+  const frond = 'M0 0C11 2 8 28 3.4 42Q0 48 -3.4 42C-8 28 -11 2 0 0Z';
   return [
-    fill('leafShade', box(-28, -66, 56, 40, 12)),
+    fill(
+      'leafShade',
+      stamp(frond, [-22, -64], [-10, -70], [11, -70], [23, -65]),
+      oval(0, -60, 28, 20),
+    ),
     fill('wood', 'M-9 0Q-2 -16 -4 -50L6 -50Q4 -14 10 0Q0 3 -9 0Z'),
-    fill('woodShade', 'M1 -50L6 -50Q4 -14 10 0L3 1.4Q0 -20 1 -50Z'),
-    fill('leaf', 'M-38 -44C-38 -98 38 -98 38 -44Q0 -60 -38 -44Z'),
-    line(
+    fill('woodShade', 'M-4 -32L-4 -50L6 -50Q4 -14 10 0L3 1.4Q1 -14 1 -28Z'),
+    fill(
       'leaf',
-      11,
-      'M-32.5 -46L-32.5 -24M-21 -56L-21 -32M-10 -56L-10 -43M1 -56L1 -48M11 -56L11 -41M21.5 -56L21.5 -33M32.5 -46L32.5 -26',
+      oval(0, -71, 27, 14),
+      stamp(
+        frond,
+        [-26, -71, 1.05, 9],
+        [26, -71, 1, -9],
+        [-15, -79, 1, 4],
+        [15, -79, 1, -4],
+        [0, -82, 0.92],
+      ),
     ),
     line(
       'leafLight',
       2.4,
-      'M-12 -77Q-30 -68 -32 -42M-8 -71Q-20 -60 -21 -40M-4 -65Q-9 -58 -10 -48M7 -73Q19 -64 21 -46M30 -50L32 -34',
+      'M-12 -79Q-27 -74 -30 -52M-30.6 -45L-31 -40M-7 -75Q-15 -69 -16 -55M-16.4 -49L-16.6 -46M0 -70L0 -54M8 -76Q15 -70 16 -58M28 -60L30 -46',
     ),
   ];
 }
 
 function bulrushes(): Layer[] {
   return [
+    fill('waterLight', oval(0, 0, 17, 4.5)),
     line('leafShade', 2, 'M-4 0Q-5 -34 -11 -66M2 0L3 -82M7 0Q9 -30 16 -60'),
     line('soilShade', 7.5, 'M-10 -59L-7.6 -44M3 -75L2.8 -58M14.4 -53L11.8 -40'),
     line('wood', 2, 'M-11.4 -58L-10.2 -50M1.6 -74L1.5 -65M13 -53L11.8 -47'),
-    fill('leafShade', 'M-10 0Q-12 -26 -25 -42Q-5 -30 -2 1ZM4 1Q10 -26 25 -36Q14 -20 12 0Z'),
-    fill('leaf', 'M-5 1Q-8 -22 -2 -42Q0 -20 4 -12Q7 -22 12 -28Q8 -12 8 1Z'),
+    fill('leafShade', 'M-8 0Q-12 -26 -25 -42Q-5 -30 -2 1ZM4 1Q10 -26 25 -36Q14 -20 10 0Z'),
+    fill('leaf', 'M-5 1Q-8 -22 -2 -42Q0 -24 4 -19Q7 -24 12 -28Q8 -12 8 1Q1 3 -5 1Z'),
   ];
 }
 
@@ -56,10 +64,11 @@ function duck(asleep: boolean): Layer[] {
     fill(
       'white',
       oval(-15, -38, 12.5),
-      'M-21 -29L-7 -31Q-8 -23 2 -24Q18 -24 30 -32C34 -12 24 1 2 1C-22 1 -32 -12 -21 -29Z',
+      'M-21 -29L-7 -31Q-8 -23 2 -24Q18 -24 30 -32Q34 -14 21 -5Q0 0 -20 -5Q-30 -16 -21 -29Z',
     ),
-    fill('snowShade', 'M-24 -9Q2 1 28 -13C24 -4 15 1 2 1Q-17 1 -24 -9Z'),
-    fill('snowShade', 'M-7 -17Q6 -18 21 -22C18 -7 -3 -4 -7 -17Z'),
+    line('white', 2, 'M-14 -49Q-13 -53 -10 -54M-12 -49L-8 -50.5'),
+    fill('snowShade', 'M-23 -9Q2 -2 26 -10L21 -5Q0 0 -20 -5Z'),
+    fill('snowShade', 'M-7 -18Q6 -19 21 -23C18 -9 -3 -6 -7 -18Z'),
     fill('pinkLight', oval(-14, -34, 3)),
     eyes(asleep, [-19, -40, 1.1]),
   ];
@@ -88,13 +97,14 @@ function pebbles(): Layer[] {
 
 export function pond(asleep: boolean): Layer[] {
   return [
-    ...put(bush(), [108, 76, 1.1], [166, 80, 0.9]),
+    ...put(bush(), [118, 76, 1.25], [160, 78, 0.85]),
     ...water(),
     ...put(willow(), [47, 96, 1.08]),
-    ...put(bulrushes(), [208, 112, 1.1]),
-    ...put(duck(asleep), [140, 128, 1.2]),
+    ...put(bulrushes(), [199, 116, 1.15, 2]),
+    fill('waterLight', oval(137, 128, 38, 7), oval(77, 130, 18, 4)),
+    ...put(duck(asleep), [136, 133, 1.2]),
     ...put(chick('yellow', 'yellowShade', asleep), [78, 131, 1.15]),
-    ...put(lilyPad(), [180, 143, 1.2], [46, 130, 0.8], [92, 149, 0.8]),
+    ...put(lilyPad(), [180, 143, 1.2], [42, 128, 0.8], [92, 149, 0.8]),
     ...put(lily(), [179, 143]),
     ...put(pebbles(), [30, 150]),
     fill('leafShade', stamp(TUFT, [17, 124, 1.3], [216, 152, 1.2])),

@@ -16,9 +16,14 @@ export function clouds(vista: Vista): Layer[] {
   const spots = across(vista, 135).map((x, index): Spot => {
     const altitude = 0.3 + ((index * 0.62 + 0.55) % 1) * 0.55;
     const size = 0.6 + ((index * 0.41 + 0.7) % 1) * 0.4;
-    return [x + 36 * vista.zoom, (vista.horizon - 40 * vista.zoom) * altitude, size * vista.zoom];
+    return [
+      x + 36 * vista.zoom,
+      14 * vista.zoom + (vista.horizon - 60 * vista.zoom) * altitude,
+      size * vista.zoom,
+    ];
   });
-  return put([wash('cloud', 0.5, stamp(puffs, [7, 3])), fill('cloud', puffs)], ...spots);
+  const underside = 'M-41 -5Q-20 -2 -8 -7Q8 -1 22 -7Q32 -4 42 -8Q42 0 34 0L-34 0Q-40 0 -41 -5Z';
+  return put([wash('cloud', 0.9, puffs), wash('sky', 0.3, underside)], ...spots);
 }
 
 function windmill(): Layer[] {
@@ -56,17 +61,18 @@ function patchwork(vista: Vista, top: Ridge): Layer[] {
 
 export function farHills(vista: Vista): Layer[] {
   const { width, horizon, zoom } = vista;
-  const farthest = ridge(vista, horizon - 30 * zoom, 11, 230, 0.9);
-  const fields = ridge(vista, horizon - 14 * zoom, 9, 290, 3.3);
+  const farthest = ridge(vista, horizon - 33 * zoom, 10, 230, 0.9);
+  const fields = ridge(vista, horizon - 18 * zoom, 7, 290, 3.3);
   const copse = [
     line('wood', 1.6, 'M0 2L0 -5M10 3L10 -3'),
     fill('grassShade', oval(0, -10, 5.5, 8), oval(10, -6, 5)),
     fill('grassDeep', oval(-1.3, -11.5, 3.6, 5.6), oval(9, -7, 3.3)),
   ];
   const millX = Math.max(width * 0.09, 42 * zoom);
-  const copses = across(vista, 104)
+  const copses = across(vista, 84)
+    .map((x, index) => x + 24 * zoom * Math.sin(index * 2.2))
     .filter((x) => Math.abs(x - millX) > 30 * zoom)
-    .map((x): Spot => [x, fields(x) + zoom, zoom]);
+    .map((x): Spot => [x, fields(x) + zoom, zoom * (0.9 + 0.2 * Math.sin(x))]);
   return [
     fill('farHill', hill(vista, farthest, levelAt(vista, 0.2))),
     ...patchwork(vista, fields),

@@ -1,6 +1,6 @@
 import { at, range } from '@/lib/lists';
 
-import { fill, type Layer, plump } from '../drawing';
+import { fill, type Layer } from '../drawing';
 import { oval, type Point, point, type Spot, stamp } from '../shapes';
 import { scaleAt, type Vista } from './vista';
 
@@ -26,7 +26,7 @@ export function route(stops: readonly Point[]): Point[] {
 }
 
 export function halfWidthAt(vista: Vista, y: number): number {
-  return 28 * scaleAt(vista, y) - 6 * vista.zoom;
+  return 29 * scaleAt(vista, y) - 8 * vista.zoom;
 }
 
 export function lane(vista: Vista, middle: readonly Point[]): Layer[] {
@@ -54,7 +54,7 @@ export function lane(vista: Vista, middle: readonly Point[]): Layer[] {
         .map(({ x, y }): Spot => [x, y, scaleAt(vista, y)]),
     );
   return [
-    plump('sandShade', 3 * vista.zoom, outline),
+    fill('sandShade', stamp(outline, [2 * vista.zoom, 2 * vista.zoom])),
     fill('sand', outline),
     fill('sandShade', gravel(-0.5, 3)),
     fill('sandLight', gravel(0.3, 8)),

@@ -1,8 +1,8 @@
 import { range } from '@/lib/lists';
 import { seededRandom } from '@/lib/random';
 
-import { fill, type Layer, line, put, wash } from '../drawing';
-import { bush, flower, oak, TUFT } from '../motifs';
+import { fill, type Layer, line, type Paint, put, wash } from '../drawing';
+import { bush, flower, LEAF, oak, TUFT } from '../motifs';
 import { type Point, point, type Spot, stamp } from '../shapes';
 import { halfWidthAt } from './lane';
 import { hill, levelAt, type Ridge, ridge, scaleAt, type Vista } from './vista';
@@ -32,7 +32,15 @@ export function meadow(vista: Vista): Layer[] {
   ];
 }
 
-/** One spot in each cell of a loose grid over the meadow, except where the lane runs. */
+function posy(petals: Paint, heart: Paint): Layer[] {
+  return [
+    line('grassShade', 1.5, 'M0 0Q0 -7 -3 -13M1 0Q3 -5 8 -8'),
+    fill('grassShade', stamp(LEAF, [0, 0, 0.55, -62], [1, 0, 0.45, 82])),
+    ...put(flower(petals, heart), [-3, -14, 0.9], [8, -8, 0.65, 30]),
+  ];
+}
+
+/** Spots on a loose grid over the meadow, thinning out towards the middle. */
 function scatter(vista: Vista): Spot[] {
   const random = seededRandom('meadow');
   const cell = 46 * vista.zoom;
@@ -49,7 +57,7 @@ function scatter(vista: Vista): Spot[] {
 
 export function plants(vista: Vista, laneMiddle: readonly Point[]): Layer[] {
   const offLane = ([x, y, scale = 1]: Spot): boolean => {
-    const room = halfWidthAt(vista, y) + 14 * scale;
+    const room = halfWidthAt(vista, y) + 18 * scale;
     return laneMiddle.every((step) => (step.x - x) ** 2 + (step.y - y) ** 2 > room ** 2);
   };
   /** A spot measured in from the left edge, or from the right when `inset` is negative. */
@@ -58,14 +66,21 @@ export function plants(vista: Vista, laneMiddle: readonly Point[]): Layer[] {
     return [(inset < 0 ? vista.width : 0) + inset * vista.zoom, y, size * scaleAt(vista, y)];
   };
   const small = scatter(vista).filter(offLane);
-  const share = (...turns: number[]): Spot[] =>
-    small.filter((_spot, index) => turns.includes(index % 9));
+  // Flowers keep to the margins, where they cannot seem to sprout from a roof drawn on top.
+  const flowers = small.filter(
+    ([x, y], index) =>
+      index % 4 > 0 &&
+      (Math.min(x, vista.width - x) < 24 * vista.zoom ||
+        y > levelAt(vista, 0.8) ||
+        y < levelAt(vista, 0.16)),
+  );
+  const everyThird = (turn: number): Spot[] => flowers.filter((_spot, index) => index % 3 === turn);
   const grow = (motif: Layer[], ...spots: Spot[]): Layer[] => put(motif, ...spots.filter(offLane));
   return [
-    wash('leaf', 0.45, stamp(TUFT, ...share(0, 2, 3, 5, 7))),
-    ...put(flower('white', 'yellow'), ...share(1, 6)),
-    ...put(flower('yellowLight', 'orange'), ...share(4)),
-    ...put(flower('pinkLight', 'pinkShade'), ...share(8)),
+    wash('leaf', 0.45, stamp(TUFT, ...small.filter((spot) => !flowers.includes(spot)))),
+    ...put(posy('white', 'yellow'), ...everyThird(0)),
+    ...put(posy('yellowLight', 'orange'), ...everyThird(1)),
+    ...put(posy('pinkLight', 'pinkShade'), ...everyThird(2)),
     ...grow(oak(), byEdge(-54, 0.07, 0.85)),
     ...grow(oak(), byEdge(-18, 0.11, 1.2), byEdge(8, 0.12, 1)),
     ...grow(

@@ -48,7 +48,7 @@ export const Landscape = memo(function Landscape(props: Props): ReactElement {
     <View style={styles.backdrop}>
       <LinearGradient
         colors={SKY}
-        locations={[0, 0.45, 0.85]}
+        locations={[0, 0.55, 1]}
         style={[styles.backdrop, { width, height: horizon }]}
       />
       {height > horizon && (

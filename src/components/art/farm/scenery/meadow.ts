@@ -69,10 +69,7 @@ export function plants(vista: Vista, laneMiddle: readonly Point[]): Layer[] {
   // Flowers keep to the margins, where they cannot seem to sprout from a roof drawn on top.
   const flowers = small.filter(
     ([x, y], index) =>
-      index % 4 > 0 &&
-      (Math.min(x, vista.width - x) < 24 * vista.zoom ||
-        y > levelAt(vista, 0.8) ||
-        y < levelAt(vista, 0.16)),
+      index % 4 > 0 && (Math.min(x, vista.width - x) < 24 * vista.zoom || y > levelAt(vista, 0.8)),
   );
   const everyThird = (turn: number): Spot[] => flowers.filter((_spot, index) => index % 3 === turn);
   const grow = (motif: Layer[], ...spots: Spot[]): Layer[] => put(motif, ...spots.filter(offLane));

@@ -13,7 +13,7 @@ import { otherSide, type Game, type Outcome, type Position, type Side } from './
 
 /** The big board is this many small boards wide and tall, and each of those this many cells. */
 export const SPAN = 3;
-export const PLACES = SPAN * SPAN;
+const PLACES = SPAN * SPAN;
 
 export interface UltimateState extends Position {
   /** The cells of each small board. */

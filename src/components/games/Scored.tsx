@@ -3,15 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Glyph } from '@/components/Text';
-import { radius, space } from '@/config/spacing';
+import { radius } from '@/config/spacing';
 import type { Side } from '@/games/contract';
-import { useLayout } from '@/hooks/useLayout';
 import { say } from '@/i18n';
 
 import type { GameBoardProps } from './contract';
 import { SIDE_TONES, SideMark } from './SideMark';
 
-const TALLY_HEIGHT = 36;
+const LEAST_TALLY_HEIGHT = 34;
 
 interface TallyProps {
   side: Side;
@@ -27,7 +26,7 @@ const Tally = memo(function Tally({ side, name, score, height }: TallyProps): Re
       role="img"
       aria-label={say({ key: 'games.tally', values: { score, name } })}
       testID={`game-score-${side}`}
-      style={[styles.tally, { height }]}
+      style={[styles.tally, { height, gap: height / 4 }]}
     >
       <SideMark side={side} size={height * 0.6} />
       <Glyph size={height / 2} color={SIDE_TONES[side].ink} numberOfLines={1}>
@@ -44,9 +43,8 @@ interface Props extends Pick<GameBoardProps<unknown>, 'frame' | 'names'> {
 
 /** Both sides' scores, above the largest square board that still fits. */
 export function Scored({ frame, names, scoreOf, children }: Props): ReactElement {
-  const { scale } = useLayout();
-  const height = TALLY_HEIGHT * scale;
-  const gap = space.md * scale;
+  const height = Math.max(LEAST_TALLY_HEIGHT, Math.min(frame.width, frame.height) / 12);
+  const gap = height / 3;
   const size = Math.floor(Math.min(frame.width, frame.height - height - gap));
   return (
     <View style={{ width: size, gap }}>
@@ -66,7 +64,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm,
     padding: 0,
     borderRadius: radius.round,
   },

@@ -1,7 +1,7 @@
 import { palette } from '@/config/palette';
 import { say } from '@/i18n';
 
-/** The glow around the last move and along a winning line, in every game. */
+/** The glow around the last move, in every game. */
 export const GLOW = palette.yellow;
 
 /** Says to a screen reader what the glow says to the eye. */

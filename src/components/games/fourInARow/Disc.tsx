@@ -45,7 +45,7 @@ export const Disc = memo(function Disc({
   return (
     <Animated.View style={[styles.disc, squareAround({ x, y }, size), falling]}>
       <Drawing width={size} viewBox="-50 -50 100 100">
-        {isLast && <Circle r={50} fill={GLOW} />}
+        {isLast && <Circle r={48.5} fill={GLOW} stroke={colors.starEdge} strokeWidth={3} />}
         <DiscShape side={side} x={0} y={0} size={100} />
       </Drawing>
     </Animated.View>

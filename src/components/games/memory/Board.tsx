@@ -12,7 +12,7 @@ import type { GameBoardProps } from '../contract';
 import { Scored } from '../Scored';
 import { MemoryCard } from './MemoryCard';
 
-/** No two share an outline or a main colour. */
+/** No two could be mixed up at a glance. */
 const FACES: readonly PictureId[] = [
   'cow',
   'pig_face',
@@ -20,8 +20,8 @@ const FACES: readonly PictureId[] = [
   'apple',
   'sunflower',
   'carrot',
-  'horse',
-  'butterfly',
+  'duck',
+  'grapes',
 ];
 
 const MISS_SHOWN_MS = 1500;

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { Card } from '@/components/Card';
+import { otherSide } from '@/games/contract';
 import { placeOf, SPAN, type UltimateState } from '@/games/ultimateTicTacToe';
 import { at } from '@/lib/lists';
 
 import type { GameBoardProps } from '../contract';
 import { Drawing } from '../Drawing';
 import { centreOf, pathAlong, squareAt } from '../grid';
-import { GLOW } from '../lastMove';
-import { SideShape } from '../SideMark';
+import { SIDE_TONES, SideShape } from '../SideMark';
 import { SmallBoard } from './SmallBoard';
 
 export function UltimateBoard({
@@ -37,6 +37,7 @@ export function UltimateBoard({
             result={at(state.results, board)}
             openTo={playable.has(board) ? state.turn : null}
             lastCell={last?.board === board ? last.cell : null}
+            isInWinningLine={state.winningLines.some((line) => line.includes(board))}
             names={names}
             size={grid.square}
             onMove={onMove}
@@ -48,8 +49,8 @@ export function UltimateBoard({
           <Path
             d={pathAlong(state.winningLines, grid)}
             fill="none"
-            stroke={GLOW}
-            strokeWidth={grid.square * 0.86}
+            stroke={SIDE_TONES[otherSide(state.turn)].ink}
+            strokeWidth={grid.square * 0.1}
             strokeLinecap="round"
           />
         )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Path, Rect } from 'react-native-svg';
 
 import { colors, tones } from '@/config/colors';
+import { palette } from '@/config/palette';
 import type { Claim } from '@/games/claims';
 import type { Outcome, Side } from '@/games/contract';
 import { moveAt, placeOf, SPAN } from '@/games/ultimateTicTacToe';
@@ -16,6 +17,9 @@ import { GLOW, withLastMove } from '../lastMove';
 import { MoveSpot, type SpotProps } from '../MoveSpot';
 import { SIDE_TONES, SideMark } from '../SideMark';
 
+/** A small board's corner radius, as a share of its side. */
+const CORNER = 0.115;
+
 function placeName(place: number): string {
   return at(i18n.t('games.ultimate_ttt.places', { returnObjects: true }), place);
 }
@@ -23,10 +27,17 @@ function placeName(place: number): string {
 interface SquareProps extends SpotProps {
   owner: Claim;
   name: string;
+  tint: string | undefined;
   size: number;
 }
 
-const Square = memo(function Square({ owner, name, size, ...spot }: SquareProps): ReactElement {
+const Square = memo(function Square({
+  owner,
+  name,
+  tint,
+  size,
+  ...spot
+}: SquareProps): ReactElement {
   const { board, cell } = placeOf(spot.move);
   const label = say({
     key: owner ? 'games.ultimate_ttt.taken' : 'games.ultimate_ttt.empty',
@@ -37,12 +48,12 @@ const Square = memo(function Square({ owner, name, size, ...spot }: SquareProps)
       <View
         style={[
           styles.tile,
-          { borderRadius: size * 0.24 },
-          spot.isLegal && styles.legal,
+          { borderRadius: size * 0.2, backgroundColor: tint },
+
           spot.isLast && styles.last,
         ]}
       >
-        {owner && <SideMark side={owner} size={size * 0.64} />}
+        {owner && <SideMark side={owner} size={size * 0.6} />}
       </View>
     </MoveSpot>
   );
@@ -52,28 +63,19 @@ const Backdrop = memo(function Backdrop({
   openTo,
   size,
 }: Pick<Props, 'openTo' | 'size'>): ReactElement {
-  const tone = openTo && SIDE_TONES[openTo];
+  const ink = openTo ? SIDE_TONES[openTo].ink : colors.strongBorder;
   return (
     <Drawing layer width={size} viewBox="0 0 90 90">
-      <Rect
-        x={1}
-        y={1}
-        width={88}
-        height={88}
-        rx={9.5}
-        fill={tone?.ink ?? tones.quiet.tint}
-        stroke={tone?.ink ?? tones.quiet.tint}
-        strokeWidth={2}
-        fillOpacity={tone ? 0.3 : 1}
-      />
-      {!tone && (
-        <Path
-          d="M30 7v76M60 7v76M7 30h76M7 60h76"
-          stroke={colors.strongBorder}
-          strokeOpacity={0.5}
-          strokeLinecap="round"
-        />
+      <Rect width={90} height={90} rx={90 * CORNER} fill={openTo ? ink : tones.quiet.tint} />
+      {openTo && (
+        <Rect x={2.5} y={2.5} width={85} height={85} rx={90 * CORNER - 2.5} fill={colors.card} />
       )}
+      <Path
+        d="M30 7v76M60 7v76M7 30h76M7 60h76"
+        stroke={ink}
+        strokeOpacity={0.55}
+        strokeLinecap="round"
+      />
     </Drawing>
   );
 });
@@ -85,6 +87,7 @@ interface Props extends Pick<GameBoardProps<unknown>, 'names' | 'onMove'> {
   /** The side that may play here now. */
   openTo: Side | null;
   lastCell: number | null;
+  isInWinningLine: boolean;
   size: number;
 }
 
@@ -94,6 +97,7 @@ export const SmallBoard = memo(function SmallBoard({
   result,
   openTo,
   lastCell,
+  isInWinningLine,
   names,
   size,
   onMove,
@@ -111,7 +115,8 @@ export const SmallBoard = memo(function SmallBoard({
         aria-label={withLastMove(label, isLast)}
         style={[
           styles.won,
-          { borderRadius: size * 0.115, backgroundColor: SIDE_TONES[result].tint },
+          { borderRadius: size * CORNER, backgroundColor: SIDE_TONES[result].tint },
+          isInWinningLine && styles.winning,
           isLast && { borderWidth: size * 0.05 },
         ]}
       />
@@ -127,6 +132,7 @@ export const SmallBoard = memo(function SmallBoard({
           owner={owner}
           name={owner ? names[owner] : ''}
           isLegal={openTo !== null && !owner}
+          tint={openTo && !owner ? SIDE_TONES[openTo].tint : undefined}
           isLast={cell === lastCell}
           size={size / SPAN}
           onMove={onMove}
@@ -137,8 +143,8 @@ export const SmallBoard = memo(function SmallBoard({
 });
 
 const styles = StyleSheet.create({
-  tile: { width: '84%', height: '84%', alignItems: 'center', justifyContent: 'center' },
-  legal: { backgroundColor: colors.card },
-  last: { backgroundColor: GLOW },
+  tile: { width: '74%', height: '74%', alignItems: 'center', justifyContent: 'center' },
+  last: { width: '84%', height: '84%', backgroundColor: GLOW },
   won: { flex: 1, borderColor: GLOW },
+  winning: { backgroundColor: palette.yellowLight },
 });

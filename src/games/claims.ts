@@ -1,6 +1,6 @@
 import { range } from '@/lib/lists';
 
-import type { Outcome, Side } from './contract';
+import { otherSide, type Outcome, type Side } from './contract';
 
 /** Who holds a cell, line, box or card. */
 export type Claim = Side | null;
@@ -67,4 +67,13 @@ export function heldLines(
   side: Side,
 ): Line[] {
   return lines.filter((line) => line.every((cell) => claims[cell] === side));
+}
+
+/** A line wins for the side that has just moved. With no line and no place left, it is a draw. */
+export function lineOutcome(
+  { turn, winningLines }: { turn: Side; winningLines: readonly Line[] },
+  claims: readonly (Outcome | null)[],
+): Outcome | null {
+  if (winningLines.length > 0) return otherSide(turn);
+  return claims.includes(null) ? null : 'draw';
 }

@@ -1,5 +1,6 @@
 import {
   heldLines,
+  lineOutcome,
   openPlaces,
   replaced,
   straightLines,
@@ -47,8 +48,5 @@ export const fourInARow: Game<FourInARowState> = {
     };
   },
 
-  outcome({ turn, cells, winningLines }) {
-    if (winningLines.length > 0) return otherSide(turn);
-    return cells.includes(null) ? null : 'draw';
-  },
+  outcome: (state) => lineOutcome(state, state.cells),
 };

@@ -2,6 +2,7 @@ import { at, range } from '@/lib/lists';
 
 import {
   heldLines,
+  lineOutcome,
   openPlaces,
   replaced,
   straightLines,
@@ -79,8 +80,5 @@ export const ultimateTicTacToe: Game<UltimateState> = {
     };
   },
 
-  outcome({ turn, results, winningLines }) {
-    if (winningLines.length > 0) return otherSide(turn);
-    return results.includes(null) ? null : 'draw';
-  },
+  outcome: (state) => lineOutcome(state, state.results),
 };

@@ -16,6 +16,9 @@ export type Answer = Readonly<Record<Part, Entry>>;
 /** The parts that one move changes. `null` empties a part. */
 export type Move = Readonly<Record<Part, Entry | null>>;
 
+/** Works out a move from the answer as it stands, so that quick taps never act on an old one. */
+export type MoveMaker = (answer: Answer) => Move;
+
 export interface Verdict {
   /** The filled parts that are wrong. */
   wrong: Part[];

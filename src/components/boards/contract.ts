@@ -2,10 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Frame } from '@/components/Measured';
 import type { Tone } from '@/config/colors';
-import type { Answer, Move, Part } from '@/puzzles/contract';
-
-/** Works out a move from the answer as it stands, so that quick taps never act on an old one. */
-export type MoveMaker = (answer: Answer) => Move;
+import type { Answer, MoveMaker, Part } from '@/puzzles/contract';
 
 export interface BoardProps<Round> {
   round: Round;

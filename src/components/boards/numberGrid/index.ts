@@ -1,0 +1,1 @@
+export { unbuiltView as numberGridView } from '../unbuilt';

@@ -1,0 +1,1 @@
+export { unbuiltView as oddOneOutView } from '../unbuilt';

@@ -1,0 +1,1 @@
+export { unbuiltView as wordSearchView } from '../unbuilt';

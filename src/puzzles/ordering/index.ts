@@ -1,0 +1,1 @@
+export { unbuilt as ordering } from '../unbuilt';

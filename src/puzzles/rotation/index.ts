@@ -1,0 +1,1 @@
+export { unbuilt as rotation } from '../unbuilt';

@@ -43,6 +43,8 @@ const NOT_ON_HERMES = [
   'Literal[regex.flags=/v/]',
 ].map((selector) => ({ selector, message: 'Hermes lacks this, so a phone would crash.' }));
 
+const ONLY_IN_A_BROWSER = ['window', 'document', 'navigator', 'location', 'localStorage'];
+
 const IMPURE = [
   'MemberExpression[object.name="Math"][property.name="random"]',
   'MemberExpression[object.name="Date"][property.name="now"]',
@@ -81,6 +83,11 @@ module.exports = defineConfig([
         { name: 'react-native', importNames: ['Alert'], message: 'Use Dialog.' },
       ],
     },
+  },
+  {
+    files: APP,
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: { 'no-restricted-globals': ['error', ...ONLY_IN_A_BROWSER] },
   },
   {
     files: PURE.map((name) => `src/${name}/**/*.ts`),

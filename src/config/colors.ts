@@ -27,7 +27,7 @@ export const colors = {
   strongBorder: '#A08F7E',
   star: '#F6B21F',
   starEdge: '#DB9106',
-  emptyStar: '#E9DFD1',
+  emptyStar: '#DCCFBC',
   grit: '#3F9E63',
   scrim: 'rgba(59, 47, 42, 0.5)',
   shadow: 'rgba(94, 70, 40, 0.14)',

@@ -1,0 +1,4 @@
+/** Has another go at opening the database. */
+export function startOver(open: () => unknown): void {
+  open();
+}

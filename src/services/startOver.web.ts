@@ -1,0 +1,4 @@
+/** SQLite's web worker does not recover from a failed start, so the page has to load again. */
+export function startOver(): void {
+  window.location.reload();
+}

@@ -4,8 +4,10 @@ import { StyleSheet } from 'react-native';
 import { colors, tones, type Tone } from '@/config/colors';
 import { softShadow, target } from '@/config/layout';
 import { radius, space } from '@/config/spacing';
+import type { PictureId } from '@/content/pictures';
 import { useLayout } from '@/hooks/useLayout';
 
+import { Picture } from './art/Picture';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -16,14 +18,15 @@ interface IconButtonProps extends TouchableProps {
   icon: IconName;
 }
 
-interface ButtonProps extends IconButtonProps {
-  variant?: 'filled' | 'outline';
-  tone?: Tone;
-}
+/** A button shows an icon or a picture, for the child who cannot read its label yet. */
+type ButtonProps = TouchableProps & { variant?: 'filled' | 'outline'; tone?: Tone } & (
+    { icon: IconName; picture?: never } | { picture: PictureId; icon?: never }
+  );
 
 export function Button({
   label,
   icon,
+  picture,
   variant = 'filled',
   tone = tones.main,
   style,
@@ -49,7 +52,11 @@ export function Button({
       ]}
       {...rest}
     >
-      <Icon name={icon} size={22 * scale} color={ink} />
+      {picture ? (
+        <Picture id={picture} size={36 * scale} />
+      ) : (
+        <Icon name={icon} size={22 * scale} color={ink} />
+      )}
       <Text variant="heading" color={ink} centred style={styles.label}>
         {label}
       </Text>
@@ -72,6 +79,9 @@ export function IconButton({ icon, style, ...rest }: IconButtonProps): ReactElem
 
 const styles = StyleSheet.create({
   button: {
+    flexShrink: 1,
+    // Buttons in a row share it equally, and in a column each takes its full width.
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

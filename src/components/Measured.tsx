@@ -17,7 +17,7 @@ export function Measured({ children, style, ...rest }: Props): ReactElement {
   function measure(event: LayoutChangeEvent): void {
     const { width, height } = event.nativeEvent.layout;
     // A covered screen measures nothing in a browser; it keeps its drawing for when it returns.
-    if (width > 0 && height > 0 && (width !== frame?.width || height !== frame.height)) {
+    if (width > 0 && (width !== frame?.width || height !== frame.height)) {
       setFrame({ width, height });
     }
   }

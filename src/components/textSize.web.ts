@@ -1,6 +1,14 @@
-const POINTS_PER_REM = 16;
+import { MAX_TEXT_GROWTH } from '@/config/fonts';
 
-/** A browser applies the reader's text size only to rem, which React Native's types leave out. */
-export function textSize(points: number): string {
-  return `${points / POINTS_PER_REM}rem`;
+const USUAL_SIZE = 16;
+
+// React Native for the web ignores the reader's text size, so it is read and applied here.
+const GROWTH = parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_SIZE;
+
+export function textSize(points: number): number {
+  return points * Math.min(GROWTH, MAX_TEXT_GROWTH);
+}
+
+export function textGrowth(): number {
+  return GROWTH;
 }

@@ -1,16 +1,25 @@
 import { useWindowDimensions } from 'react-native';
 
-import { TABLET_SCALE, TABLET_SIDE } from '@/config/layout';
+import { textGrowth } from '@/components/textSize';
+import { MAX_TEXT_GROWTH } from '@/config/fonts';
+import { isTabletSized, scaleFor } from '@/config/layout';
 
 export interface Layout {
   isTablet: boolean;
   isLandscape: boolean;
   /** Multiplies a size that was drawn for a phone. */
   scale: number;
+  /** Multiplies the room kept for text, which also grows with the system's text size. */
+  textScale: number;
 }
 
 export function useLayout(): Layout {
-  const { width, height } = useWindowDimensions();
-  const isTablet = Math.min(width, height) >= TABLET_SIDE;
-  return { isTablet, isLandscape: width > height, scale: isTablet ? TABLET_SCALE : 1 };
+  const size = useWindowDimensions();
+  const scale = scaleFor(size);
+  return {
+    isTablet: isTabletSized(size),
+    isLandscape: size.width > size.height,
+    scale,
+    textScale: scale * Math.min(textGrowth(size.fontScale), MAX_TEXT_GROWTH),
+  };
 }

@@ -1,0 +1,82 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, tones, type Tone } from '@/config/colors';
+import { COLUMN_WIDTH } from '@/config/layout';
+import { space } from '@/config/spacing';
+import { useLayout } from '@/hooks/useLayout';
+
+/** Keeps its children clear of notches and system bars. */
+export function SafeArea({ style, ...rest }: ViewProps): ReactElement {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const clear = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  return <View style={[styles.fill, clear, style]} {...rest} />;
+}
+
+interface ScreenProps {
+  testID: string;
+  tone?: Tone;
+  /** Drawn behind everything, from edge to edge. */
+  backdrop?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  testID,
+  tone = tones.main,
+  backdrop,
+  children,
+}: ScreenProps): ReactElement {
+  return (
+    <KeyboardAvoidingView testID={testID} behavior="padding" style={styles.screen}>
+      <LinearGradient
+        colors={[tone.tint, colors.page]}
+        locations={[0, 0.7]}
+        style={StyleSheet.absoluteFill}
+      >
+        {backdrop}
+      </LinearGradient>
+      <SafeArea>{children}</SafeArea>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A centred column that is never too wide to read. */
+export function Column({ style, ...rest }: ViewProps): ReactElement {
+  const { scale } = useLayout();
+  const size = { maxWidth: COLUMN_WIDTH * scale, gap: space.md * scale };
+  return <View style={[styles.column, size, style]} {...rest} />;
+}
+
+interface ScrollingProps {
+  /** Where the content sits when it is shorter than the screen. */
+  align?: 'flex-start' | 'center';
+  /** Goes above the column, across the whole screen. */
+  above?: ReactNode;
+  children: ReactNode;
+}
+
+export function ScrollingColumn({
+  align = 'flex-start',
+  above,
+  children,
+}: ScrollingProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.scrolled, { justifyContent: align }]}
+    >
+      {above}
+      <Column>{children}</Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.md },
+  scrolled: { flexGrow: 1, paddingVertical: space.md },
+});

@@ -1,0 +1,1 @@
+export const equationFillExaminer = undefined;

@@ -1,0 +1,2 @@
+export { ChoiceBoard, type Prompt } from './ChoiceBoard';
+export { ChoiceExample } from './ChoiceExample';

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
+import { cancelPress } from './cancelPress';
+
 /** Measured from the top left of the view that the gesture is attached to. */
 export interface Point {
   x: number;
@@ -48,6 +50,7 @@ export function useDrag({ enabled, onDrag, onDrop }: DragHandlers): PanGesture {
     .maxPointers(1)
     .minDistance(WOBBLE)
     .onBegin(touch)
+    .onStart(cancelPress)
     .onUpdate(({ x, y }) => onDrag({ from: finger.from, to: { x, y } }))
     .onEnd(({ x, y }, completed) => {
       if (completed) onDrop({ from: finger.from, to: { x, y } });

@@ -1,27 +1,28 @@
-// Draws the app's icons from assets/icon.svg. Run with `npx tsx scripts/icons.ts`.
+// Draws the app's icons. Run with `npx tsx scripts/icons.ts`.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
-const ASSETS = join(__dirname, '..', 'assets');
-const drawing = readFileSync(join(ASSETS, 'icon.svg'), 'utf8');
+import { ponderIcon } from '@/components/art/ponderIcon';
 
-/** Ponder without the meadow, centred on a clear square. */
-function ponderAlone(scale: number): string {
-  const placing = `translate(512 512) scale(${scale}) translate(-506 -546)`;
-  return drawing.replace(
-    /<\/defs>.*/s,
-    `</defs><use href="#ponder" transform="${placing}"/></svg>`,
-  );
+const ASSETS = join(__dirname, '..', 'assets');
+const MEADOW = readFileSync(join(ASSETS, 'icon-meadow.svg'), 'utf8');
+
+function ponderOn(backdrop: string, scale: number): string {
+  const half = ponderIcon.width / 2;
+  const placing = `translate(512 512) scale(${scale}) translate(${-half} ${-half})`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">
+    ${backdrop}<g transform="${placing}">${ponderIcon.body}</g>
+  </svg>`;
 }
 
 const ICONS = [
-  { file: 'icon.png', size: 1024, svg: drawing },
+  { file: 'icon.png', size: 1024, svg: ponderOn(MEADOW, 1) },
   // Android promises to show only a circle 66/108 as wide as an adaptive icon.
-  { file: 'adaptive-icon.png', size: 1024, svg: ponderAlone(0.68) },
-  { file: 'splash.png', size: 1024, svg: ponderAlone(1.05) },
-  { file: 'favicon.png', size: 48, svg: ponderAlone(1.24) },
+  { file: 'adaptive-icon.png', size: 1024, svg: ponderOn('', 0.68) },
+  { file: 'splash.png', size: 1024, svg: ponderOn('', 1.05) },
+  { file: 'favicon.png', size: 48, svg: ponderOn('', 1.24) },
 ];
 
 for (const { file, size, svg } of ICONS) {

@@ -33,7 +33,9 @@ export function Button({
   children,
   ...rest
 }: ButtonProps): ReactElement {
-  const { scale } = useLayout();
+  const { scale, textScale } = useLayout();
+  // A picture gives way to larger text.
+  const pictureSize = 38 * scale * Math.min(1, scale / textScale);
   const filled = variant === 'filled';
   const ink = filled ? colors.onInk : tone.ink;
   return (
@@ -53,11 +55,16 @@ export function Button({
       {...rest}
     >
       {picture ? (
-        <Picture id={picture} size={36 * scale} />
+        <Picture id={picture} size={pictureSize} />
       ) : (
         <Icon name={icon} size={22 * scale} color={ink} />
       )}
-      <Text variant="heading" color={ink} centred style={styles.label}>
+      <Text
+        variant={picture ? 'label' : 'heading'}
+        color={ink}
+        centred={!picture}
+        style={styles.label}
+      >
         {label}
       </Text>
       {children}

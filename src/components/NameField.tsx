@@ -57,6 +57,8 @@ const styles = StyleSheet.create({
     borderStyle: 'solid',
     borderColor: tones.main.ink,
     borderRadius: radius.md,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     backgroundColor: colors.card,
     color: colors.text,
     fontFamily: fonts.regular,

@@ -8,6 +8,8 @@ import { COLUMN_WIDTH } from '@/config/layout';
 import { space } from '@/config/spacing';
 import { useLayout } from '@/hooks/useLayout';
 
+import { Measured, type Frame } from './Measured';
+
 /** Keeps its children clear of notches and system bars. */
 export function SafeArea({ style, ...rest }: ViewProps): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -19,7 +21,7 @@ interface ScreenProps {
   testID: string;
   tone?: Tone;
   /** Drawn behind everything, from edge to edge. */
-  backdrop?: ReactNode;
+  backdrop?: (frame: Frame) => ReactNode;
   children: ReactNode;
 }
 
@@ -36,7 +38,7 @@ export function Screen({
         locations={[0, 0.7]}
         style={StyleSheet.absoluteFill}
       >
-        {backdrop}
+        {backdrop && <Measured>{backdrop}</Measured>}
       </LinearGradient>
       <SafeArea>{children}</SafeArea>
     </KeyboardAvoidingView>

@@ -2,12 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parse, SvgAst } from 'react-native-svg';
 
-import type { PictureId } from '@/content/pictures';
-
-import { oncePerPicture } from './pictureSvg';
+import { oncePerPicture, type DrawnId } from './pictureSvg';
 
 export interface PictureProps {
-  id: PictureId;
+  id: DrawnId;
   size: number;
   /** Mirrored left to right. */
   flipped?: boolean;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Picture } from './Picture';
 
-/** The guide, facing right. */
+/** The guide: a tortoise who is never in a hurry. */
 export function Ponder({ size }: { size: number }): ReactElement {
-  return <Picture id="tortoise" size={size} flipped />;
+  return <Picture id="ponder" size={size} />;
 }

@@ -16,7 +16,6 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, tones } from '@/config/colors';
-import { textVariants } from '@/config/fonts';
 import { space } from '@/config/spacing';
 import { GAME_KINDS, type GameKind } from '@/games/registry';
 import { useLayout } from '@/hooks/useLayout';
@@ -29,7 +28,7 @@ const SHELVES = [GAME_KINDS.slice(0, 2), GAME_KINDS.slice(2)];
 
 function GameBox({ kind }: { kind: GameKind }): ReactElement {
   const { t } = useTranslation();
-  const { scale, textScale } = useLayout();
+  const { scale } = useLayout();
   const navigation = useFarmNavigation();
   const padlocked = isGamePadlocked(kind, useFarmSelector(selectSubscribed));
   const { Emblem } = gameViewFor(kind);
@@ -51,11 +50,9 @@ function GameBox({ kind }: { kind: GameKind }): ReactElement {
         <Measured>
           {({ width, height }) => <Emblem size={Math.min(width, height) * 0.85} />}
         </Measured>
-        <View style={[arrange.centre, { minHeight: 2 * textVariants.heading.line * textScale }]}>
-          <Text variant="heading" centred>
-            {name}
-          </Text>
-        </View>
+        <Text variant="heading" centred>
+          {name.replace(' ', ' \n')}
+        </Text>
         {padlocked && (
           <View style={styles.padlock}>
             <Icon name="lock-closed" size={20 * scale} color={colors.softText} />

@@ -1,9 +1,9 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Landscape } from '@/components/art/farm/Landscape';
 import { Picture } from '@/components/art/Picture';
+import type { Frame } from '@/components/Measured';
 import { Pinned } from '@/components/Pinned';
 import { arrange } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -20,7 +20,6 @@ import { Place } from './Place';
 const PLATE_HEIGHT = 45;
 
 const FarmMap = memo(function FarmMap({ standing }: { standing: Standing }): ReactElement {
-  const { width, height } = useSafeAreaFrame();
   const { textScale } = useLayout();
   const [field, setField] = useState<LayoutRectangle>();
   const plan = useMemo(
@@ -28,16 +27,17 @@ const FarmMap = memo(function FarmMap({ standing }: { standing: Standing }): Rea
     [field, textScale],
   );
 
-  const scenery = plan && (
-    <>
-      <Landscape width={width} height={height} horizon={plan.horizon} path={plan.lane} />
-      {plan.animals.map(({ id, flipped, x, y }) => (
-        <Pinned key={id} x={x} y={y}>
-          <Picture id={id} size={plan.placeWidth * 0.3} flipped={flipped} />
-        </Pinned>
-      ))}
-    </>
-  );
+  const scenery = (frame: Frame): ReactNode =>
+    plan && (
+      <>
+        <Landscape {...frame} horizon={plan.horizon} path={plan.lane} />
+        {plan.animals.map(({ id, flipped, x, y }) => (
+          <Pinned key={id} x={x} y={y}>
+            <Picture id={id} size={plan.placeWidth * 0.3} flipped={flipped} />
+          </Pinned>
+        ))}
+      </>
+    );
 
   return (
     <Screen testID="map-screen" backdrop={scenery}>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Landscape } from '@/components/art/farm/Landscape';
 import { PLACE_ASPECT, PlaceArt } from '@/components/art/farm/PlaceArt';
@@ -25,7 +24,7 @@ function Greeting({ width, height }: Frame): ReactElement {
   const barn = Math.min(height * 0.7, width * 0.4);
   return (
     <View style={[styles.greeting, { height }]}>
-      <Glyph role="heading" size={barn * 0.29} weight="bold" color={tones.main.ink}>
+      <Glyph role="heading" size={barn * 0.27} weight="bold" color={tones.main.ink}>
         {t('common.appName')}
       </Glyph>
       <View style={styles.yard}>
@@ -38,12 +37,13 @@ function Greeting({ width, height }: Frame): ReactElement {
 }
 
 export function WelcomeScreen(): ReactElement {
-  const { width, height } = useSafeAreaFrame();
-  const horizon = Math.max(LEAST_HEIGHT, (height - FORM_HEIGHT * useLayout().scale) * 0.6);
+  const { scale } = useLayout();
+  const horizonIn = ({ height }: Frame): number =>
+    Math.max(LEAST_HEIGHT, (height - FORM_HEIGHT * scale) * 0.6);
   return (
     <Screen
       testID="welcome-screen"
-      backdrop={<Landscape width={width} height={height} horizon={horizon} />}
+      backdrop={(frame) => <Landscape {...frame} horizon={horizonIn(frame)} />}
     >
       <NewPlayerForm
         picture={

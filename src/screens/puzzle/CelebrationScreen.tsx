@@ -64,7 +64,8 @@ export function CelebrationScreen({ route }: ScreenProps<'Celebration'>): ReactE
   const ponderSize = height * (reward.newWorlds.length > 0 ? 0.14 : 0.2);
 
   return (
-    <Screen testID="celebration-screen" tone={tones[reward.world]} backdrop={<Petals />}>
+    <Screen testID="celebration-screen" tone={tones[reward.world]}>
+      <Petals />
       <ScrollingColumn align="center">
         <View style={arrange.centre}>
           <Arrive>

@@ -52,6 +52,7 @@ export const PuzzleButtons = memo(function PuzzleButtons({
         label={t('puzzle.hint')}
         aria-label={t('puzzle.hintsLeft', { count: hintsLeft })}
         disabled={resting}
+        style={styles.undimmed}
         onPress={() => unlessResting(() => dispatch(takeHint()))}
       >
         <Row style={styles.pips}>
@@ -79,6 +80,7 @@ export const PuzzleButtons = memo(function PuzzleButtons({
 });
 
 const styles = StyleSheet.create({
+  undimmed: { opacity: 1 },
   pips: { gap: 3 },
   pip: { borderWidth: 1.5, borderColor: tones.hint.ink, borderRadius: radius.round },
   unspent: { backgroundColor: tones.hint.ink },

@@ -11,6 +11,7 @@ export type NameResult = { ok: true; name: string } | { ok: false; problem: Name
 const STRAY = /(?!\s)[\p{Cc}\p{Cs}\u200B\u2060\u202A-\u202E\u2066-\u2069]/gu;
 const GAPS = /[\s\u2800\u3164]+/g;
 const UNSEEN = /\p{Default_Ignorable_Code_Point}/gu;
+const CURLY_APOSTROPHES = /[\u2018\u2019]/g;
 const VISIBLE = /[^\s\p{M}]/u;
 
 function tidy(text: string): string {
@@ -19,7 +20,8 @@ function tidy(text: string): string {
 
 /** The same for names that read the same. Upper case comes last, so that ß meets SS. */
 function fold(name: string): string {
-  return tidy(name.replace(UNSEEN, '').normalize('NFKC').toLowerCase().toUpperCase());
+  const plain = name.replace(UNSEEN, '').replace(CURLY_APOSTROPHES, "'").normalize('NFKC');
+  return tidy(plain.toLowerCase().toUpperCase());
 }
 
 export function parseName(typed: string, takenNames: readonly string[]): NameResult {

@@ -1,5 +1,5 @@
 import { applyMove, type Answer, type Move } from '@/puzzles/contract';
-import { placeTile, slotOf, tileIn } from '@/puzzles/tiles';
+import { placeTile, slotOf } from '@/puzzles/tiles';
 
 import type { App } from '../support/App';
 import type { Hands } from '../support/puzzles';
@@ -13,22 +13,22 @@ function* journeysOf(move: Move, before: Answer) {
   let answer = before;
   for (const tile of Object.values(wanted) as number[]) {
     const [from, to] = [slotOf(answer, tile), slotOf(wanted, tile)];
-    if (from !== to) yield { tile, from, to, answer };
+    if (from !== to) yield { tile, from, to };
     answer = applyMove(answer, placeTile(answer, tile, to));
   }
   for (const tile of Object.values(answer) as number[]) {
-    if (slotOf(wanted, tile) === undefined) yield { tile, from: slotOf(answer, tile), answer };
+    if (slotOf(wanted, tile) === undefined) yield { tile, from: slotOf(answer, tile) };
   }
 }
 
-/** Makes a move by carrying each tile between two test ids. `isTaken` says a tile is in the way. */
-export function carrying(
-  carry: (app: App, from: string, to: string, isTaken: boolean) => Promise<void>,
+/** Makes a move by carrying each tile between two test ids. */
+function carrying(
+  carry: (app: App, from: string, to: string) => Promise<void>,
 ): Hands<unknown>['tap'] {
   return async (app, move, _round, before) => {
-    for (const { tile, from, to, answer } of journeysOf(move, before)) {
+    for (const { tile, from, to } of journeysOf(move, before)) {
       const idOf = (slot?: number) => (slot === undefined ? homeId(tile) : slotId(slot));
-      await carry(app, idOf(from), idOf(to), tileIn(answer, to) !== undefined);
+      await carry(app, idOf(from), idOf(to));
     }
   };
 }

@@ -1,1 +1,1 @@
-export const vocabMatchHands = undefined;
+export { tileHands as vocabMatchHands } from './tiles';

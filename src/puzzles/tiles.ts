@@ -1,4 +1,4 @@
-import { allDifferent, range } from '@/lib/lists';
+import { allDifferent, at, range } from '@/lib/lists';
 
 import type { Answer, Move, Part, Verdict } from './contract';
 
@@ -49,7 +49,7 @@ export function acceptsTiles(answer: Answer, slotCount: number, tileCount: numbe
   );
 }
 
-type Fits = (tile: number, slot: number) => boolean;
+export type Fits = (tile: number, slot: number) => boolean;
 
 export interface Placement {
   tile: number;
@@ -68,4 +68,33 @@ export function checkTiles(answer: Answer, slotCount: number, fits: Fits): Verdi
     wrong: misplacedTiles(answer, slotCount, fits).map(({ slot }) => slotPart(slot)),
     filled: emptySlots(answer, slotCount).length === 0,
   };
+}
+
+export interface TileStep extends Placement {
+  /** The tile that is in the slot by mistake. */
+  intruder: number | undefined;
+  /** The right tile and a wrong one to weigh against it, if any is left, in their order at home. */
+  shortlist: number[];
+}
+
+/** Where slots can be settled in any order: the first wrong slot, or else the first empty one. */
+export function nextTileStep(
+  answer: Answer,
+  slotCount: number,
+  tileCount: number,
+  fits: Fits,
+): TileStep {
+  const [mistake] = misplacedTiles(answer, slotCount, fits);
+  const slot = mistake?.slot ?? at(emptySlots(answer, slotCount), 0);
+  const unsettled = range(tileCount).filter((tile) => {
+    const place = slotOf(answer, tile);
+    return place === undefined || !fits(tile, place);
+  });
+  const fitting = unsettled.filter((other) => fits(other, slot));
+  const rivals = unsettled.filter((other) => !fits(other, slot));
+  const tile = at(fitting, 0);
+  // The rival varies with the right tile, so that neither end of the shortlist is a safe bet.
+  const rival = rivals[(tile + slot) % 2 === 0 ? 0 : rivals.length - 1];
+  const shortlist = unsettled.filter((other) => other === tile || other === rival);
+  return { slot, tile, intruder: mistake?.tile, shortlist };
 }

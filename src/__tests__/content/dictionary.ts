@@ -13,3 +13,5 @@ export function dictionary(dialects: string[], levels = [10, 20, 35]): Set<strin
 export function repeatsIn(items: readonly string[]): string[] {
   return items.filter((item, index) => items.indexOf(item) !== index);
 }
+
+export const lettersOf = (word: string) => [...word].sort().join('');

@@ -1,4 +1,11 @@
-import { ANALOGIES, DEFINITIONS, MEANING_GROUPS, OPPOSITES } from '@/content/words/meanings';
+import { PICTURED_WORDS } from '@/content/pictures';
+import {
+  ANALOGIES,
+  CONFUSABLE_PICTURES,
+  DEFINITIONS,
+  MEANING_GROUPS,
+  OPPOSITES,
+} from '@/content/words/meanings';
 import { gradeOf } from '@/content/words/words';
 import { allDifferent } from '@/lib/lists';
 
@@ -121,5 +128,23 @@ describe('analogies', () => {
   it('ask at least 80 different questions', () => {
     expect(ANALOGIES.length).toBeGreaterThanOrEqual(80);
     expect(repeatsIn(ANALOGIES.map(({ words }) => words.slice(0, 3).join()))).toEqual([]);
+  });
+
+  it('each have a graded lure that answers no analogy it could be shown with', () => {
+    const faulty = ANALOGIES.filter(
+      ({ words, lure, topics }) =>
+        !gradeOf(lure) ||
+        words.includes(lure) ||
+        ANALOGIES.some((other) => other.words[3] === lure && !overlap(other.topics, topics)),
+    );
+    expect(faulty).toEqual([]);
+  });
+});
+
+describe('confusable pictures', () => {
+  it('are all pictured words', () => {
+    const pictured = PICTURED_WORDS.map(({ word }) => word);
+    const words = CONFUSABLE_PICTURES.flatMap((group) => group.words);
+    expect(words.filter((word) => !pictured.includes(word))).toEqual([]);
   });
 });

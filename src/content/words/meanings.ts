@@ -1,6 +1,7 @@
 import { at } from '@/lib/lists';
 
 import analogies from './analogies.json';
+import confusablePictures from './confusable-pictures.json';
 import definitions from './definitions.json';
 import meaningGroups from './meaning-groups.json';
 import opposites from './opposites.json';
@@ -45,13 +46,20 @@ export const DEFINITIONS: readonly Definition[] = Object.entries(definitions).fl
   },
 );
 
+interface Analogy extends WordSet<readonly [string, string, string, string]> {
+  /** Goes with the third word, but in the wrong way. It comes last in the data file. */
+  readonly lure: string;
+}
+
 /**
  * The first word is to the second as the third is to the fourth. The topics allow for the fourth
  * being the one to find, and no other.
  */
-export const ANALOGIES: readonly WordSet<readonly [string, string, string, string]>[] = wordSetsIn(
-  analogies,
-).map(({ words, topics }) => ({
+export const ANALOGIES: readonly Analogy[] = wordSetsIn(analogies).map(({ words, topics }) => ({
   words: [at(words, 0), at(words, 1), at(words, 2), at(words, 3)],
+  lure: at(words, 4),
   topics,
 }));
+
+/** Pictured words, one of which a child could fairly give to another's picture (model-labelled). */
+export const CONFUSABLE_PICTURES: readonly WordSet[] = wordSetsIn(confusablePictures);

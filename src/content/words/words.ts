@@ -1,3 +1,4 @@
+import anagrams from './anagrams.json';
 import grade1 from './grade-1.json';
 import grade2 from './grade-2.json';
 import grade3 from './grade-3.json';
@@ -22,14 +23,11 @@ export const WORDS_BY_GRADE: Record<Grade, readonly string[]> = {
 
 const UNSCRAMBLABLE = new Set(wordsIn(unscramblable));
 
-// Built on first use, to keep it out of the app's start.
-let gradesByWord: Map<string, Grade> | undefined;
+// Built on first use, to keep them out of the app's start.
+const wordSets: Partial<Record<Grade, Set<string>>> = {};
 
 export function gradeOf(word: string): Grade | undefined {
-  gradesByWord ??= new Map(
-    GRADES.flatMap((grade) => WORDS_BY_GRADE[grade].map((listed) => [listed, grade] as const)),
-  );
-  return gradesByWord.get(word);
+  return GRADES.find((grade) => (wordSets[grade] ??= new Set(WORDS_BY_GRADE[grade])).has(word));
 }
 
 /**
@@ -38,4 +36,14 @@ export function gradeOf(word: string): Grade | undefined {
  */
 export function canScramble(word: string): boolean {
   return !UNSCRAMBLABLE.has(word);
+}
+
+const ANAGRAMS: Readonly<Record<string, string>> = anagrams;
+
+/**
+ * The other words that a scramble's letters spell. None fits its clue (model-labelled): a word with
+ * a rival that could, or that is rude, belongs in unscramblable.json instead.
+ */
+export function anagramsOf(word: string): string[] {
+  return ANAGRAMS[word]?.split(' ') ?? [];
 }

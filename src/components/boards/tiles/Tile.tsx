@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { useOneShot } from '@/components/Arrive';
 import { colors, tones, type Tone } from '@/config/colors';
+import { softShadow } from '@/config/layout';
 import { radius } from '@/config/spacing';
 import type { Point } from '@/hooks/useDrag';
 
@@ -29,6 +30,7 @@ export function tileLook(tone: Tone): ViewStyle {
 export const spotStyles = StyleSheet.create({
   slot: { ...SHAPE, borderColor: colors.strongBorder, backgroundColor: tones.quiet.tint },
   home: { ...SHAPE, borderColor: colors.border, backgroundColor: 'transparent' },
+  clue: { borderColor: colors.card, borderRadius: radius.md, ...softShadow },
 });
 
 /** Lets a tile's face settle as it is put down. */

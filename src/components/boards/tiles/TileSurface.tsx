@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { Frame } from '@/components/Measured';
 import { at } from '@/lib/lists';
-import type { Answer } from '@/puzzles/contract';
+import type { Answer, Part } from '@/puzzles/contract';
 import { slotPart, tilePart } from '@/puzzles/tiles';
 
 import { Cell, emphasisOf } from '../Cell';
@@ -14,10 +14,19 @@ import { placedAt, type Rect } from './rects';
 import { CarriedTile, Landing, spotStyles, tileLook } from './Tile';
 import { useTileDrag } from './useTileDrag';
 
+/** A card that a slot sits on, with the slot's clue. A tap or a drop on it counts for the slot. */
+export interface Holder {
+  rect: Rect;
+  part: Part;
+  label: string;
+  content: ReactNode;
+}
+
 interface Props extends Omit<BoardProps<unknown>, 'round' | 'frame'> {
   /** The size of the surface. Every rectangle lies inside it. */
   size: Frame;
   slots: readonly Rect[];
+  holders?: readonly Holder[];
   /** Where each tile waits until it is placed. Hidden on a finished page. */
   homes: readonly Rect[];
   slotLabel: (slot: number, tile: number | undefined) => string;
@@ -33,7 +42,7 @@ interface Props extends Omit<BoardProps<unknown>, 'round' | 'frame'> {
 
 /** Tiles that are dragged or tapped into slots, swapped and taken back. */
 export function TileSurface(props: Props): ReactElement {
-  const { size, slots, homes, answer, readOnly, tone, drawTile, onMove } = props;
+  const { size, slots, holders = [], homes, answer, readOnly, tone, drawTile, onMove } = props;
   const spots = [
     ...slots.map((rect, index) => ({ kind: 'slot' as const, index, rect })),
     ...(readOnly ? [] : homes).map((rect, index) => ({ kind: 'home' as const, index, rect })),
@@ -57,10 +66,9 @@ export function TileSurface(props: Props): ReactElement {
   const drag = useTileDrag({
     enabled: !readOnly,
     grabAreas,
-    dropAreas: grabAreas,
+    dropAreas: grabAreas.map((rect, position) => holders[position]?.rect ?? rect),
+    onTap: (position) => tap(at(spots, position)),
     onCarry(from, to) {
-      // A finger that slides about on one spot meant to tap it.
-      if (to === from) return tap(at(spots, from));
       const target = to === undefined ? undefined : at(spots, to);
       onMove((current) => carry(current, at(spots, from), target));
     },
@@ -72,6 +80,18 @@ export function TileSurface(props: Props): ReactElement {
     <GestureDetector gesture={drag.gesture}>
       <View collapsable={false} style={{ width: size.width, height: size.height }}>
         {props.children}
+        {holders.map(({ rect, part, label, content }, index) => (
+          <Cell
+            key={part}
+            testID={`board-clue-${index}`}
+            label={label}
+            emphasis={emphasisOf(part, props)}
+            onPress={readOnly ? undefined : () => tap({ kind: 'slot', index })}
+            style={[placedAt(rect), spotStyles.clue]}
+          >
+            {content}
+          </Cell>
+        ))}
         {spots.map((spot, position) => {
           const { kind, index, rect } = spot;
           const isSlot = kind === 'slot';

@@ -1,0 +1,115 @@
+import { at, range } from '@/lib/lists';
+import { retry, type Random } from '@/lib/random';
+
+import { findFaults, type PlacedWord } from './faults';
+import { DIRECTIONS, lanesOf, type Line, type Vector } from './grid';
+import { WAYS, type Way } from './round';
+
+export interface GridPlan {
+  size: number;
+  /** At least one word runs this way, and one each easier way. */
+  hardestWay: Way;
+  /** How many of the words also appear with a wrong last letter. */
+  decoys: number;
+}
+
+interface Draft {
+  size: number;
+  letters: string[];
+}
+
+const EMPTY = '';
+/** Common letters come up more often, so that the words do not stand out from the rest. */
+const FILLERS = 'aaabbccddeeeeffgghhiijkllmmnnoooppqrrrssstttuuvwxyz'.split('');
+const MAX_MENDS = 6;
+
+function fits({ letters }: Draft, word: string, lane: Line, start: number): boolean {
+  for (let index = 0; index < word.length; index++) {
+    const letter = letters[at(lane, start + index)];
+    if (letter !== EMPTY && letter !== word[index]) return false;
+  }
+  return true;
+}
+
+function roomsFor(draft: Draft, word: string, direction: Vector): Line[] {
+  const rooms: Line[] = [];
+  for (const lane of lanesOf(draft.size, direction)) {
+    for (let start = 0; start + word.length <= lane.length; start++) {
+      if (fits(draft, word, lane, start)) rooms.push(lane.slice(start, start + word.length));
+    }
+  }
+  return rooms;
+}
+
+function write(draft: Draft, word: string, ways: readonly Way[], random: Random): Line | undefined {
+  for (const way of random.shuffle(ways)) {
+    for (const direction of random.shuffle(DIRECTIONS[way])) {
+      const rooms = roomsFor(draft, word, direction);
+      if (rooms.length === 0) continue;
+      const line = random.pick(rooms);
+      line.forEach((cell, index) => (draft.letters[cell] = at(word, index)));
+      return line;
+    }
+  }
+  return undefined;
+}
+
+function nearMissOf(word: string, random: Random): string {
+  return word.slice(0, -1) + random.pick(FILLERS.filter((letter) => !word.endsWith(letter)));
+}
+
+/** Fills the empty cells, then changes them until no fault is left. False if that cannot be done. */
+function fill({ size, letters }: Draft, placed: readonly PlacedWord[], random: Random): boolean {
+  const spare = range(letters.length).filter((cell) => letters[cell] === EMPTY);
+  // Each first letter gets a twin, or a hint that lights it up would give its word away.
+  const loneInitials = placed
+    .map(({ word }) => at(word, 0))
+    .filter((initial) => letters.indexOf(initial) === letters.lastIndexOf(initial));
+  if (loneInitials.length > spare.length) return false;
+  const twins = random.sample(spare, loneInitials.length);
+  twins.forEach((cell, index) => (letters[cell] = at(loneInitials, index)));
+
+  const free = spare.filter((cell) => !twins.includes(cell));
+  let unsettled = free;
+  for (let mends = 0; mends < MAX_MENDS; mends++) {
+    for (const cell of unsettled) letters[cell] = random.pick(FILLERS);
+    const faults = findFaults(size, letters, placed);
+    if (faults.length === 0) return true;
+    const cures = faults.map((fault) => fault.filter((cell) => free.includes(cell)));
+    if (cures.some((cells) => cells.length === 0)) return false;
+    unsettled = cures.map(random.pick);
+  }
+  return false;
+}
+
+/**
+ * The rows of a grid that is proved to hold each word exactly once and nothing rude. No word may
+ * be a palindrome or lie inside another.
+ */
+export function buildGrid(
+  words: readonly string[],
+  { size, hardestWay, decoys }: GridPlan,
+  random: Random,
+): string[] {
+  const ways = WAYS.slice(0, WAYS.indexOf(hardestWay) + 1);
+  const longestFirst = [...words].sort((one, other) => other.length - one.length);
+
+  return retry(() => {
+    const draft = { size, letters: new Array<string>(size * size).fill(EMPTY) };
+    const unusedWays = random.shuffle(ways);
+    const placed: PlacedWord[] = [];
+    for (const word of longestFirst) {
+      const way = unusedWays.pop();
+      const line = write(draft, word, way ? [way] : ways, random);
+      if (!line) return undefined;
+      placed.push({ word, line });
+    }
+    const complete =
+      longestFirst
+        .slice(words.length - decoys)
+        .every((word) => write(draft, nearMissOf(word, random), ways, random)) &&
+      fill(draft, placed, random);
+    if (!complete) return undefined;
+    return range(size).map((row) => draft.letters.slice(row * size, (row + 1) * size).join(''));
+  });
+}

@@ -9,7 +9,7 @@ export interface GridPlan {
   size: number;
   /** At least one word runs this way, and one each easier way. */
   hardestWay: Way;
-  /** How many of the words also appear with a wrong last letter. */
+  /** How many of the words also appear with one letter wrong. */
   decoys: number;
 }
 
@@ -54,8 +54,11 @@ function write(draft: Draft, word: string, ways: readonly Way[], random: Random)
   return undefined;
 }
 
+/** Opens with the same two letters, so that only reading on tells it from the word. */
 function nearMissOf(word: string, random: Random): string {
-  return word.slice(0, -1) + random.pick(FILLERS.filter((letter) => !word.endsWith(letter)));
+  const place = random.int(2, word.length - 1);
+  const wrong = random.pick(FILLERS.filter((letter) => letter !== word[place]));
+  return word.slice(0, place) + wrong + word.slice(place + 1);
 }
 
 /** Fills the empty cells, then changes them until no fault is left. False if that cannot be done. */
@@ -105,8 +108,8 @@ export function buildGrid(
       placed.push({ word, line });
     }
     const complete =
-      longestFirst
-        .slice(words.length - decoys)
+      random
+        .sample(longestFirst.slice(-2 * decoys), decoys)
         .every((word) => write(draft, nearMissOf(word, random), ways, random)) &&
       fill(draft, placed, random);
     if (!complete) return undefined;

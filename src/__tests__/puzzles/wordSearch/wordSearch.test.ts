@@ -48,9 +48,9 @@ describe('proving a grid', () => {
   });
 
   it('excuses a blocked word only while it is wholly inside a listed one', () => {
-    const faultsOf = (row, word, line) => findFaults(5, row.padEnd(25, 'z'), [{ word, line }]);
+    const faultsOf = (row, word, line) => findFaults(5, row.padEnd(25, 'q'), [{ word, line }]);
     expect(faultsOf('shell', 'shell', [0, 1, 2, 3, 4])).toEqual([]);
-    expect(faultsOf('hatez', 'hat', [0, 1, 2])).toEqual([[0, 1, 2, 3]]);
+    expect(faultsOf('hate', 'hat', [0, 1, 2])).toEqual([[0, 1, 2, 3]]);
   });
 
   it('builds one from given words that each hold a blocked word', () => {

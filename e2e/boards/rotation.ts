@@ -1,1 +1,1 @@
-export const rotationHands = undefined;
+export { choiceHands as rotationHands } from './choice';

@@ -1,1 +1,1 @@
-export const oddOneOutHands = undefined;
+export { choiceHands as oddOneOutHands } from './choice';

@@ -1,1 +1,1 @@
-export const patternMatchHands = undefined;
+export { choiceHands as patternMatchHands } from './choice';

@@ -1,1 +1,12 @@
-export { unbuiltView as oddOneOutView } from '../unbuilt';
+import type { OddRound } from '@/puzzles/oddOneOut/round';
+
+import type { PuzzleView } from '../contract';
+import { Board } from './Board';
+import { Emblem, Example } from './pictures';
+
+export const oddOneOutView: PuzzleView<OddRound> = {
+  Board,
+  Example,
+  Emblem,
+  movesOnByItself: true,
+};

@@ -1,1 +1,1 @@
-export const equationFillHands = undefined;
+export { blanksHands as equationFillHands } from './blanks';

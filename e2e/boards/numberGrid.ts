@@ -1,1 +1,1 @@
-export const numberGridHands = undefined;
+export { blanksHands as numberGridHands } from './blanks';

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,77 +10,80 @@ import type { Frame } from './Measured';
 import { Glyph } from './Text';
 import { Touchable } from './Touchable';
 
-/** `wide` lies under a board, and `tall` stands beside one or in a dialog. */
-export type PadShape = 'wide' | 'tall';
+export interface PadFrame extends Frame {
+  /** `wide` lies under a board, and `tall` stands beside one or in a dialog. */
+  shape: 'wide' | 'tall';
+}
 
 // prettier-ignore
-const DIGIT_ROWS: Record<PadShape, number[][]> = {
+const DIGIT_ROWS: Record<PadFrame['shape'], number[][]> = {
   wide: [[1, 2, 3, 4, 5], [6, 7, 8, 9, 0]],
   tall: [[1, 2, 3], [4, 5, 6], [7, 8, 9], [0]],
 };
 
-export const KEY_GAP = 6;
+const KEY_GAP = 6;
 
-interface KeyProps {
-  label: string;
-  testID: string;
-  onPress: () => void;
-  children: ReactNode;
-}
-
-/** One key. It takes an equal share of its row. */
-export function PadKey(props: KeyProps): ReactElement {
-  return <Touchable style={styles.key} {...props} />;
-}
-
-interface Props extends Frame {
-  shape: PadShape;
-  onDigit: (digit: number) => void;
+interface PadProps<Key> extends PadFrame {
+  rows: Key[][];
+  labelOf: (key: Key) => string;
+  onKey: (key: Key) => void;
   onErase: () => void;
 }
 
-export const NumberPad = memo(function NumberPad({
+/** Rows of keys and a rub-out key. Each takes an equal share of its row. */
+export function Pad<Key extends number | string>({
   shape,
   width,
   height,
-  onDigit,
+  rows,
+  labelOf,
+  onKey,
   onErase,
-}: Props): ReactElement {
+}: PadProps<Key>): ReactElement {
   const { t } = useTranslation();
-  const rows = DIGIT_ROWS[shape];
-  const size = Math.min(36, (height / rows.length) * 0.46);
+  const size = (height / rows.length) * 0.45;
   const erase = (
-    <PadKey label={t('common.erase')} testID="pad-erase" onPress={onErase}>
-      <Icon name="backspace-outline" size={size * 1.1} />
-    </PadKey>
+    <Touchable label={t('common.erase')} testID="pad-erase" onPress={onErase} style={styles.key}>
+      <Icon name="backspace-outline" size={Math.min(40, width / (shape === 'wide' ? 12 : 9))} />
+    </Touchable>
   );
   return (
     <View style={[styles.pad, { width, height }]}>
-      <View style={styles.digits}>
-        {rows.map((digits) => (
-          <View key={digits[0]} style={styles.row}>
-            {digits.map((digit) => (
-              <PadKey
-                key={digit}
-                label={String(digit)}
-                testID={`pad-${digit}`}
-                onPress={() => onDigit(digit)}
+      <View style={styles.rows}>
+        {rows.map((keys, index) => (
+          <View key={index} style={styles.row}>
+            {keys.map((key) => (
+              <Touchable
+                key={key}
+                label={labelOf(key)}
+                testID={`pad-${key}`}
+                onPress={() => onKey(key)}
+                style={styles.key}
               >
-                <Glyph size={size}>{digit}</Glyph>
-              </PadKey>
+                <Glyph size={size}>{key}</Glyph>
+              </Touchable>
             ))}
-            {digits.length === 1 && erase}
+            {shape === 'tall' && index === rows.length - 1 && erase}
           </View>
         ))}
       </View>
       {shape === 'wide' && erase}
     </View>
   );
+}
+
+interface Props extends PadFrame {
+  onDigit: (digit: number) => void;
+  onErase: () => void;
+}
+
+export const NumberPad = memo(function NumberPad({ onDigit, ...rest }: Props): ReactElement {
+  return <Pad {...rest} rows={DIGIT_ROWS[rest.shape]} labelOf={String} onKey={onDigit} />;
 });
 
 const styles = StyleSheet.create({
   pad: { flexDirection: 'row', gap: KEY_GAP },
-  digits: { flex: 5.4, gap: KEY_GAP },
+  rows: { flex: 5.4, gap: KEY_GAP },
   row: { flex: 1, flexDirection: 'row', gap: KEY_GAP },
   key: {
     flex: 1,

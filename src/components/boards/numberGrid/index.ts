@@ -1,1 +1,8 @@
-export { unbuiltView as numberGridView } from '../unbuilt';
+import type { GridRound } from '@/puzzles/numberGrid/round';
+
+import type { PuzzleView } from '../contract';
+import { Board } from './Board';
+import { Emblem } from './Emblem';
+import { Example } from './Example';
+
+export const numberGridView: PuzzleView<GridRound> = { Board, Example, Emblem };

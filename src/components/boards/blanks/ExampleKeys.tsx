@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Glyph } from '@/components/Text';
+
+import { Cell } from '../Cell';
+import { PEN } from './Blank';
+
+/** A scrap of the pad for a How to play card, with a hand on the key that was pressed. */
+export function ExampleKeys({
+  digits,
+  pressed,
+  size,
+}: {
+  digits: number[];
+  pressed: number;
+  size: number;
+}): ReactElement {
+  return (
+    <Row style={{ gap: size * 0.12, paddingBottom: size * 0.5 }}>
+      {digits.map((digit) => (
+        <View key={digit} style={digit === pressed && styles.onTop}>
+          <Cell
+            label={String(digit)}
+            selectedTone={digit === pressed ? PEN : undefined}
+            style={{ width: size, height: size }}
+          >
+            <Glyph size={size * 0.5}>{digit}</Glyph>
+          </Cell>
+          {digit === pressed && (
+            <View style={[styles.hand, { top: size * 0.65, left: size * 0.4 }]}>
+              <Icon name="hand-right" size={size * 0.85} />
+            </View>
+          )}
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  onTop: { zIndex: 1 },
+  hand: { position: 'absolute' },
+});

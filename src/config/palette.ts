@@ -1,13 +1,17 @@
 /** The colours of every illustration. A `Shade` is the side of a thing turned away from the sun. */
 export const palette = {
   sky: '#BFE4F7',
+  skyDeep: '#9CD2F3',
   skyLight: '#DDF1F8',
   skyGlow: '#FFF5DA',
   cloud: '#FFFFFF',
   night: '#34406F',
   nightLight: '#56639B',
+  dusk: '#8683B8',
+  apricot: '#FBD9A8',
   snow: '#F7FBFF',
   snowShade: '#D9E7F4',
+  frost: '#BCD2EC',
   mist: '#EAF0FC',
 
   farHill: '#B7DCC0',
@@ -17,6 +21,8 @@ export const palette = {
   grassDeep: '#98CD6C',
   grassShade: '#7FBB5B',
   lawn: '#8AC662',
+  moonlitGrass: '#86B79C',
+  moonlitGrassShade: '#6CA18E',
   leafLight: '#8CCB55',
   leaf: '#5BA847',
   leafShade: '#3E8A44',
@@ -34,6 +40,7 @@ export const palette = {
   stoneShade: '#9B948C',
 
   waterLight: '#B9E8F1',
+  shallows: '#93D8E7',
   water: '#6CC6DB',
   deepWater: '#3FA3C0',
 

@@ -61,11 +61,11 @@ export const SCENES: Record<SceneId, Readonly<Record<string, Zone>>> = {
     clouds: zone('free', 42, [[300, 28]], CLOUDS),
     treetop: zone('free', 26, [[30, 26]], ['apple', 'pear', 'cherries']),
     branch: zone('perch', 34, [[76, 54], [120, 50]], ['owl', 'bird', 'squirrel', 'nest', 'empty_nest']),
-    air: zone('free', 28, [[178, 30], [310, 76]], ['butterfly', 'bee', 'fly']),
+    air: zone('free', 28, [[178, 30], [310, 76]], ['butterfly', 'bee', 'ladybird']),
     farBank: zone('ground', 46, [[194, 75], [256, 73]], ['deer', 'horse', 'tent', 'tree', 'pine']),
     bank: zone('ground', 36, [[72, 102], [26, 132], [314, 120]], [...WOODLAND_ANIMALS, 'log']),
     verge: zone('ground', 29, [[72, 152], [28, 177], [120, 177], [240, 179], [311, 174]],
-      [...SMALL_PLANTS, 'snail', 'mouse', 'ladybird', 'beetle']),
+      [...SMALL_PLANTS, 'snail', 'mouse', 'worm', 'beetle']),
   },
   seaside: {
     dunes: zone('ground', 56, [[302, 116], [194, 134]], ['palm_tree', 'beach_umbrella', 'hut', 'tent']),

@@ -53,6 +53,6 @@ export const Backdrop = memo(function Backdrop({ scene, mirrored, scale }: Props
 });
 
 const styles = StyleSheet.create({
-  sheet: { position: 'absolute', pointerEvents: 'none' },
+  sheet: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -1,4 +1,4 @@
-import { fill, type Layer, line, wash } from '../farm/drawing';
+import { fill, type Layer, wash } from '../farm/drawing';
 import { oval, stamp } from '../farm/shapes';
 import { below, reeds, ripples, sky, stones, tufts } from './scenery';
 

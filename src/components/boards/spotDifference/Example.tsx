@@ -47,7 +47,7 @@ export function Example({ width, tone }: ExampleProps): ReactElement {
       </Row>
       <Tally placed={2} total={2} scale={unit * 0.4} tone={tone} />
       <Pinned x={92 * unit} y={48 * unit}>
-        <Icon name="hand-left" size={14 * unit} />
+        <Icon name="hand-left" size={14 * unit} color={tone.ink} />
       </Pinned>
     </View>
   );

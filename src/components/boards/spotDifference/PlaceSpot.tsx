@@ -2,22 +2,20 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Arrive } from '@/components/Arrive';
-import { Picture } from '@/components/art/Picture';
 import { Touchable } from '@/components/Touchable';
 import type { Tone } from '@/config/colors';
-import { radius } from '@/config/spacing';
 import { pictureName } from '@/content/pictures';
 import { say } from '@/i18n';
 import type { Part } from '@/puzzles/contract';
 import { placePart } from '@/puzzles/spotDifference/round';
 import type { Place, Side, Thing } from '@/puzzles/spotDifference/round';
 
-import { emphasisStyles, spokenLabel, type Emphasis } from '../Cell';
+import { spokenLabel, type Emphasis } from '../Cell';
 import { Figure } from './Figure';
 import { Ring } from './Ring';
 
 /** How much wider than its thing a ring is, in the scene's units. */
-const RING_ROOM = 14;
+const RING_ROOM = 13;
 
 export interface PlaceSpotProps {
   place: Place;
@@ -64,9 +62,6 @@ export const PlaceSpot = memo(function PlaceSpot(props: PlaceSpotProps): ReactEl
     // The ring lies behind the thing, so that it never hides the detail that differs.
     children: (
       <>
-        {emphasis === 'hint' && (
-          <View style={[styles.light, emphasisStyles.hint, { borderRadius: radius.sm * scale }]} />
-        )}
         {ringed && (
           <Arrive style={styles.ring}>
             <Ring
@@ -90,6 +85,5 @@ export const PlaceSpot = memo(function PlaceSpot(props: PlaceSpotProps): ReactEl
 
 const styles = StyleSheet.create({
   spot: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  light: { position: 'absolute', inset: 0, opacity: 0.8 },
   ring: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -10,6 +10,7 @@ import { emphasisOf } from '../Cell';
 import type { BoardProps } from '../contract';
 import { PlaceSpot, type PlaceSpotProps } from './PlaceSpot';
 import { Shadows } from './Shadows';
+import { Spotlight } from './Spotlight';
 
 type Props = Pick<BoardProps<SpotRound>, 'round' | 'answer' | 'marks' | 'focus'> &
   Pick<PlaceSpotProps, 'side' | 'scale' | 'tone' | 'onToggle'>;
@@ -17,6 +18,7 @@ type Props = Pick<BoardProps<SpotRound>, 'round' | 'answer' | 'marks' | 'focus'>
 /** One of the two pictures. */
 export function Scene({ round, answer, marks, focus, ...shared }: Props): ReactElement {
   const { side, scale } = shared;
+  const lit = round.places.filter((_place, index) => focus.includes(placePart(index)));
   const shape = {
     width: SCENE.width * scale,
     height: SCENE.height * scale,
@@ -28,6 +30,7 @@ export function Scene({ round, answer, marks, focus, ...shared }: Props): ReactE
         <Backdrop scene={round.scene} mirrored={round.mirrored} scale={scale} />
         <Shadows places={round.places} side={side} scale={scale} />
       </View>
+      {lit.length > 0 && <Spotlight places={lit} scale={scale} />}
       {round.places.map((place, index) => (
         <PlaceSpot
           key={index}

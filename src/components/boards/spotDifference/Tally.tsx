@@ -20,7 +20,7 @@ interface Props {
   tone: Tone;
 }
 
-/** A peg for each difference, and a ring on a peg for each one placed, right or wrong. */
+/** A hollow for each difference, and one of them filled for each ring placed, right or wrong. */
 export function Tally({ placed, total, scale, tone }: Props): ReactElement {
   const { t } = useTranslation();
   const size = 24 * scale;
@@ -36,16 +36,16 @@ export function Tally({ placed, total, scale, tone }: Props): ReactElement {
         <Icon name="search" size={size * 0.7} color={tone.ink} />
         {range(total).map((index) => (
           <View key={index} style={[arrange.centre, { width: size, height: size }]}>
-            <View
-              style={[
-                styles.peg,
-                { width: size / 3, height: size / 3 },
-                index < placed && { backgroundColor: tone.ink },
-              ]}
-            />
+            <View style={[styles.hollow, { width: size * 0.75, height: size * 0.75 }]} />
             {index < placed && (
-              <Arrive style={StyleSheet.absoluteFill}>
+              <Arrive style={[StyleSheet.absoluteFill, arrange.centre]}>
                 <Ring size={size} thickness={size / 8} tone={tone} />
+                <View
+                  style={[
+                    styles.dot,
+                    { width: size / 3, height: size / 3, backgroundColor: tone.ink },
+                  ]}
+                />
               </Arrive>
             )}
           </View>
@@ -58,5 +58,6 @@ export function Tally({ placed, total, scale, tone }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   tray: { borderRadius: radius.round, backgroundColor: colors.card },
-  peg: { borderRadius: radius.round, backgroundColor: colors.strongBorder },
+  hollow: { borderRadius: radius.round, borderWidth: 1.5, borderColor: colors.strongBorder },
+  dot: { position: 'absolute', borderRadius: radius.round },
 });

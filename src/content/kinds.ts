@@ -155,6 +155,13 @@ export const LIKENESSES: Readonly<Record<string, readonly PictureId[]>> = {
     'apple', 'broccoli', 'carrot', 'hibiscus', 'lemon', 'lettuce', 'orange', 'peach', 'pineapple',
     'rose', 'strawberry', 'sunflower', 'tulip',
   ],
+  striped: ['badger', 'boat', 'lollipop', 'skunk', 'stripy_fish', 'tiger'],
+  wooden: ['banjo', 'canoe', 'guitar', 'hammer', 'pickaxe', 'saw', 'violin'],
+  metal: ['hammer', 'pickaxe', 'saw', 'saxophone', 'screwdriver', 'spanner', 'trumpet'],
+  winged: [
+    'beetle', 'bird', 'flamingo', 'goose', 'grasshopper', 'ladybird', 'owl', 'parrot', 'peacock',
+    'plane', 'rooster', 'small_plane', 'turkey',
+  ],
   flies: [
     'beetle', 'bird', 'flamingo', 'flying_saucer', 'goose', 'helicopter', 'ladybird', 'owl',
     'parrot', 'plane', 'rocket', 'small_plane',

@@ -41,7 +41,7 @@ function perchOf({ perch }: Figure): Layer[] {
     case 'leaf':
       return [fill('grassLight', LEAF), line('grassShade', 2.5, 'M-43 43L34 -34')];
     case 'flower':
-      return [fill('pinkLight', oval(0, 0, 30), stamp(oval(0, -33, 12.5, 17), ...wheel(0, 0, 9)))];
+      return [fill('pinkLight', oval(0, 0, 36), stamp(oval(0, -33, 12.5, 17), ...wheel(0, 0, 9)))];
     case 'log':
       return [
         fill('sand', oval(0, 0, 47)),

@@ -12,11 +12,11 @@ export interface Gap {
   picture?: PictureId;
 }
 
-export type Printed = number | Sign | '=' | '(' | ')';
+type Printed = number | Sign | '=' | '(' | ')';
 export type Token = Printed | Gap;
 
 /** One equation as the child sees it. */
-export interface Line {
+interface Line {
   part: Part;
   tokens: Token[];
 }

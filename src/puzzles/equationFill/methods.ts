@@ -35,18 +35,24 @@ export function dotsOf(problem: Problem): Dots | undefined {
     : undefined;
 }
 
-function singleName({ sum, gap }: ProblemOf<'single'>, withDots: boolean): Method['name'] {
+/** How far a child counts, up or back, in an addition or a subtraction. */
+function jumpIn({ sum, gap }: ProblemOf<'single'>): number {
+  return gap === 'first' ? sum.first : sum.second;
+}
+
+function singleName(problem: ProblemOf<'single'>, withDots: boolean): Method['name'] {
+  const { sum, gap } = problem;
   if (gap === 'sign') return 'trySigns';
-  const hasTensAndOnes = sum.second > 10 && sum.second % 10 > 0;
+  const hasTensAndOnes = jumpIn(problem) > 10 && jumpIn(problem) % 10 > 0;
   switch (sum.sign) {
     case '+':
-      if (gap !== 'result') return withDots ? 'dotsMissing' : 'countUp';
-      if (withDots) return 'dotsTogether';
+      if (withDots) return gap === 'result' ? 'dotsTogether' : 'dotsMissing';
+      if (gap !== 'result') return hasTensAndOnes ? 'jumpUp' : 'countUp';
       return hasTensAndOnes ? 'addTens' : 'countOn';
     case '−':
       if (gap === 'first') return 'putBack';
-      if (gap === 'second') return withDots ? 'dotsTaken' : 'difference';
-      if (withDots) return 'dotsLeft';
+      if (withDots) return gap === 'result' ? 'dotsLeft' : 'dotsTaken';
+      if (gap === 'second') return hasTensAndOnes ? 'jumpUp' : 'difference';
       return hasTensAndOnes ? 'takeTens' : 'countBack';
     case '×':
       return gap === 'result' ? 'lotsOf' : 'howManyLots';
@@ -63,9 +69,9 @@ function singleMethod(problem: ProblemOf<'single'>, withDots: boolean): Method {
   // Any sum is two parts and a whole. `known` is the part on show when the other is the gap.
   const [otherPart, whole] = grows ? [first, result] : [result, first];
   const known = gap === 'second' ? otherPart : second;
-  const ones = second % 10;
-  const tens = second - ones;
-  const midway = grows ? first + tens : first - tens;
+  const ones = jumpIn(problem) % 10;
+  const tens = jumpIn(problem) - ones;
+  const midway = gap === 'result' ? first + (grows ? tens : -tens) : known + tens;
   return {
     name: singleName(problem, withDots),
     values: { first, second, result, known, whole, tens, ones, midway, sum: workedOut(sum) },

@@ -97,11 +97,16 @@ describe('hints', () => {
       'Start at 62. Take away 20, then take away 7 more.',
       '62 − 20 = 42. Taking 7 more away leaves 35.',
     ]);
+    expect(hint(single(48, '+', 25, 'first'))).toEqual([
+      'How far is it from 25 up to 73? Jump in tens, then ones.',
+      'A jump of 40 takes 25 to 65. Then 8 more reaches 73. That is 48 in all.',
+    ]);
+    expect(hint(single(73, '−', 48, 'second'))).toEqual(hint(single(48, '+', 25, 'first')));
   });
 
   it('work backwards into brackets', () => {
     expect(hint(chain(sum(3, '+', 4), '×', 6, 'second'))).toEqual([
-      'Cover the brackets. What × 6 makes 42? They must make that.',
+      'Cover the brackets. What × 6 makes 42? Now make that inside.',
       '7 × 6 = 42, so the brackets make 7. 3 + 4 = 7, so 4 goes here.',
     ]);
   });

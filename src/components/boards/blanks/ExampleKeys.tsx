@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Glyph } from '@/components/Text';
 
 import { Cell } from '../Cell';
 import { PEN } from './Blank';
+import { Finger } from './Finger';
 
 /** A scrap of the pad for a How to play card, with a hand on the key that was pressed. */
 export function ExampleKeys({
@@ -30,8 +30,8 @@ export function ExampleKeys({
             <Glyph size={size * 0.5}>{digit}</Glyph>
           </Cell>
           {digit === pressed && (
-            <View style={[styles.hand, { top: size * 0.65, left: size * 0.4 }]}>
-              <Icon name="hand-right" size={size * 0.85} />
+            <View style={[styles.hand, { top: size * 0.6, left: size * 0.45 }]}>
+              <Finger size={size} />
             </View>
           )}
         </View>

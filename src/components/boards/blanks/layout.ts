@@ -7,7 +7,7 @@ import { space } from '@/config/spacing';
 const WIDE_PAD_HEIGHT = { least: 102, most: 170 };
 const TALL_PAD_HEIGHT = 440;
 
-export interface Layout {
+interface Layout {
   sheet: Frame;
   pad: PadFrame;
   gap: number;

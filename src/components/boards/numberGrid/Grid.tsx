@@ -14,7 +14,7 @@ import { linesOf, type GridRound, type Line } from '@/puzzles/numberGrid/round';
 import { Cell, emphasisStyles } from '../Cell';
 
 /** The room for a sign between two cells, and for a lit line's edge, as shares of a cell. */
-const SIGN = 0.32;
+const SIGN = 0.38;
 const EDGE = 0.11;
 const LEAST_FONT = 16;
 
@@ -80,7 +80,7 @@ const Print = memo(function Print({ round, cellSize, tone }: PrintProps): ReactE
             key={`${line.part}/${cell}`}
             style={[arrange.centre, boxAlong(line, place + 0.5, cellSize)]}
           >
-            <Glyph size={cellSize * 0.4} color={tone.ink}>
+            <Glyph size={cellSize * SIGN} color={tone.ink}>
               {place === round.size - 1 ? '=' : '+'}
             </Glyph>
           </View>

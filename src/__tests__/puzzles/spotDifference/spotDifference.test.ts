@@ -75,7 +75,9 @@ describe('a farm with three differences', () => {
 
   it('hides a nudged difference among its two nearest unchanged neighbours', () => {
     const { nudge } = spotDifference.nextStep(FARM, rings(1));
-    expect(say(nudge.message)).toBe('Look near the tractor. Is something in only one picture?');
+    expect(say(nudge.message)).toBe(
+      'Look in the box with the tractor. Is something in only one picture?',
+    );
     expect([...nudge.focus].sort()).toEqual(['place-0', 'place-2', 'place-4']);
   });
 

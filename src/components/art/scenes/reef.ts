@@ -8,7 +8,7 @@ const SUNBEAM = 'M0 42L18 42L62 170L22 170Z';
 export function reef(): Layer[] {
   const surface = `M0 39${stamp('Q7 36 14 39Q21 42 28 39', ...row(0, 0, 28, 12))}`;
   return [
-    ...sky('skyLight', 'skyGlow', 48),
+    ...sky('apricot', 'skyGlow', 48),
     fill('waterLight', below(surface)),
     line('white', 2, surface),
     ...[58, 84, 112].map((depth) =>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Backdrop } from '@/components/art/scenes/Backdrop';
+import { softShadow } from '@/config/layout';
 import { radius } from '@/config/spacing';
 import { SCENE } from '@/content/scenes';
 import { placePart, type SpotRound } from '@/puzzles/spotDifference/round';
@@ -46,5 +47,5 @@ export function Scene({ round, answer, marks, focus, ...shared }: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  scenery: { overflow: 'hidden' },
+  scenery: { overflow: 'hidden', ...softShadow },
 });

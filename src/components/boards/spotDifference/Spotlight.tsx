@@ -20,6 +20,7 @@ export function Spotlight({ places, scale }: Props): ReactElement {
   const patch = [
     styles.patch,
     emphasisStyles.hint,
+    { borderWidth: emphasisStyles.hint.borderWidth * scale },
     { left, top, width: right - left, height: bottom - top, borderRadius: radius.md * scale },
   ];
   return (

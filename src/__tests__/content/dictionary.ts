@@ -15,3 +15,15 @@ export function repeatsIn(items: readonly string[]): string[] {
 }
 
 export const lettersOf = (word: string) => [...word].sort().join('');
+
+/** Every word short enough for a scramble, rare ones too, under its sorted letters. */
+export function wordsByLetters(): Map<string, string[]> {
+  const words = dictionary(['english', 'british', 'american'], [10, 20, 35, 40, 50, 55]);
+  const spellings = new Map<string, string[]>();
+  for (const word of new Set([...words, ...LISTED_WORDS])) {
+    if (word.length > 7) continue;
+    const letters = lettersOf(word);
+    spellings.set(letters, [...(spellings.get(letters) ?? []), word]);
+  }
+  return spellings;
+}

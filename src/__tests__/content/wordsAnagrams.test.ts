@@ -6,7 +6,7 @@ import unscramblable from '@/content/words/unscramblable.json';
 import { wordsIn } from '@/content/words/wordFile';
 import { anagramsOf, canScramble, gradeOf } from '@/content/words/words';
 
-import { dictionary, lettersOf, LISTED_WORDS } from './dictionary';
+import { lettersOf, LISTED_WORDS, wordsByLetters } from './dictionary';
 
 const HARMLESS_RIVALS = Object.keys(listedAnagrams).flatMap((word) =>
   anagramsOf(word).map((rival) => `${word}/${rival}`),
@@ -30,11 +30,7 @@ describe('canScramble', () => {
   });
 
   it('allows a word only when each of its rivals has been judged harmless', () => {
-    const anagrams = new Map<string, string[]>();
-    for (const word of dictionary(['english', 'british', 'american'])) {
-      const letters = lettersOf(word);
-      anagrams.set(letters, [...(anagrams.get(letters) ?? []), word]);
-    }
+    const anagrams = wordsByLetters();
     const rivals = [...WORDS_WITH_A_CLUE]
       .filter(canScramble)
       .flatMap((word) =>

@@ -8,16 +8,12 @@ import { say } from '@/i18n';
 import { allDifferent, sum } from '@/lib/lists';
 import type { ScrambleRound } from '@/puzzles/scramble/round';
 
-import { dictionary, lettersOf, LISTED_WORDS } from '../../content/dictionary';
+import { lettersOf, wordsByLetters } from '../../content/dictionary';
 import type { Examiner } from '../examination';
 import { randomTileMove } from '../tileMoves';
 import { inspectTileStep } from '../tileSteps';
 
-const SPELLINGS = new Map<string, string[]>();
-for (const word of new Set([...dictionary(['english', 'british', 'american']), ...LISTED_WORDS])) {
-  if (word.length > 7) continue;
-  SPELLINGS.set(lettersOf(word), [...(SPELLINGS.get(lettersOf(word)) ?? []), word]);
-}
+const SPELLINGS = wordsByLetters();
 const RUDE_LETTERS = new Set(BLOCKED_WORDS.map(lettersOf));
 
 const CLUES = {

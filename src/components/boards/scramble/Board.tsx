@@ -20,7 +20,7 @@ export function Board({ round, frame, ...board }: BoardProps<ScrambleRound>): Re
   const { t } = useTranslation();
   const { clue, letters } = round;
   const { clue: card, ...layout } = layOut(frame, letters.length, !board.readOnly);
-  const clueText = Math.min(card.width / 14, card.height / 5.5);
+  const clueText = Math.min(card.width / 12.5, card.height / 5.5);
 
   function slotLabel(slot: number, tile: number | undefined): string {
     const box = { position: slot + 1, total: letters.length };

@@ -16,13 +16,13 @@ export function Example({ width, tone }: ExampleProps): ReactElement {
   const { t } = useTranslation();
   const word = t('scramble.example.word');
   const side = width * 0.18;
-  const centre = { x: width * 0.66, y: side * 0.9 };
+  const centre = { x: width * 0.63, y: side * 0.9 };
   const slots = rowOfRects(word.length, { width: side, height: side }, side / 8, centre);
   const gap = at(slots, word.length - 1);
   const loose = { ...gap, y: gap.y + side * 1.5 };
   return (
     <View style={{ width, height: side * 3.1 }}>
-      <Picture id="cat" size={width * 0.33} />
+      <Picture id="cat" size={width * 0.32} />
       <View style={[placedAt(gap), spotStyles.slot]} />
       {[...slots.slice(0, -1), loose].map((rect, index) => (
         <StillTile key={index} rect={rect} tone={tone} tilt={rect === loose ? -5 : 0}>

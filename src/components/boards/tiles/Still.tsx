@@ -35,9 +35,9 @@ export function CarryUp({ tile, tone }: { tile: Rect; tone: Tone }): ReactElemen
         <Icon name="arrow-up" size={arrow} color={tone.ink} />
       </View>
       <View
-        style={{ position: 'absolute', left: x + width - height * 0.4, top: y + height * 0.35 }}
+        style={{ position: 'absolute', left: x + width - height * 0.25, top: y + height * 0.35 }}
       >
-        <Icon name="hand-left" size={height * 0.8} />
+        <Icon name="hand-left" size={height * 0.7} color={tone.ink} />
       </View>
     </>
   );

@@ -27,6 +27,10 @@ export function tileLook(tone: Tone): ViewStyle {
   };
 }
 
+export function cornersFor({ width, height }: Rect): ViewStyle {
+  return { borderRadius: Math.max(radius.sm, Math.min(width, height) / 5) };
+}
+
 export const spotStyles = StyleSheet.create({
   slot: { ...SHAPE, borderColor: colors.strongBorder, backgroundColor: tones.quiet.tint },
   home: { ...SHAPE, borderColor: colors.border, backgroundColor: 'transparent' },
@@ -58,7 +62,7 @@ export function CarriedTile({ from, travel, tone, children }: CarriedProps): Rea
     <Animated.View
       aria-hidden
       testID="board-carried"
-      style={[placedAt(from), tileLook(tone), styles.untouchable, follow]}
+      style={[placedAt(from), tileLook(tone), cornersFor(from), styles.untouchable, follow]}
     >
       {children}
     </Animated.View>

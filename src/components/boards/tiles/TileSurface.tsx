@@ -11,7 +11,7 @@ import { Cell, emphasisOf } from '../Cell';
 import type { BoardProps } from '../contract';
 import { carry, isSameSpot, oneTap, tapThenTap, tileAt, type Spot } from './handling';
 import { placedAt, type Rect } from './rects';
-import { CarriedTile, Landing, spotStyles, tileLook } from './Tile';
+import { CarriedTile, cornersFor, Landing, spotStyles, tileLook } from './Tile';
 import { useTileDrag } from './useTileDrag';
 
 /** A card that a slot sits on, with the slot's clue. A tap or a drop on it counts for the slot. */
@@ -115,6 +115,7 @@ export function TileSurface(props: Props): ReactElement {
               style={[
                 placedAt(rect),
                 isEmpty ? spotStyles[kind] : !emphasis && tileLook(tone),
+                cornersFor(rect),
                 isChosen && styles.lifted,
               ]}
             >

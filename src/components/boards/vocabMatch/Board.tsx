@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Glyph } from '@/components/Text';
-import { at } from '@/lib/lists';
+import { at, sum } from '@/lib/lists';
 import { cluePart, kindOf, type VocabRound } from '@/puzzles/vocabMatch/round';
 
 import type { BoardProps } from '../contract';
@@ -10,10 +10,14 @@ import { TileSurface } from '../tiles/TileSurface';
 import { ClueFace, clueInWords } from './ClueFace';
 import { layOut } from './layout';
 
-/** One size for all the cards of a round: as large as its longest word allows. */
+/** Roughly, in letter heights: an m or a w is half as wide again as the rest. */
+function widthOf(word: string): number {
+  return sum([...word].map((letter) => ('mw'.includes(letter) ? 0.93 : 0.62)));
+}
+
+/** One size for all the cards of a round: as large as its widest word allows. */
 function letteringFor(cards: readonly string[]): number {
-  const longest = Math.max(...cards.map((card) => card.length));
-  return Math.max(16, Math.min(26, 146 / longest));
+  return Math.max(16, Math.min(26, 88 / Math.max(...cards.map(widthOf))));
 }
 
 export function Board({ round, frame, ...board }: BoardProps<VocabRound>): ReactElement {

@@ -36,12 +36,12 @@ export function ClueFace({ clue, card, slot, zoom, tone }: Props): ReactElement 
     const above = slot.y - card.y;
     return (
       <View style={[arrange.centre, { height: card.height, paddingBottom: card.height - above }]}>
-        <Picture id={clue.picture} size={Math.min(above * 0.84, card.width * 0.7)} />
+        <Picture id={clue.picture} size={Math.min(above * 0.9, card.width * 0.7)} />
       </View>
     );
   }
 
-  const paddingRight = card.x + card.width - slot.x;
+  const paddingRight = card.x + card.width - slot.x + 6 * zoom;
   return (
     <View style={[styles.beside, { width: card.width, paddingLeft: 10 * zoom, paddingRight }]}>
       {clue.kind === 'opposite' || clue.kind === 'alike' ? (
@@ -49,7 +49,7 @@ export function ClueFace({ clue, card, slot, zoom, tone }: Props): ReactElement 
           <Glyph size={22 * zoom} style={arrange.fill}>
             {clue.given}
           </Glyph>
-          <View style={{ marginRight: 22 * zoom }}>
+          <View style={{ marginRight: 12 * zoom }}>
             <Icon name={SIGNS[clue.kind]} size={26 * zoom} color={tone.ink} />
           </View>
         </>

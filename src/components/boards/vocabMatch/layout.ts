@@ -81,7 +81,7 @@ export function layOut(frame: Frame, hasPictures: boolean): Layout {
 
   const spare = { x: width - card.width, y: height - card.height };
   const inset = hasPictures
-    ? { x: spare.x / 2, y: spare.y - gap * 1.25 }
+    ? { x: spare.x / 2, y: spare.y - gap }
     : { x: spare.x - Math.min(spare.y / 2, 8 * zoom), y: spare.y / 2 };
   const slots = clues.map(({ x, y }) => ({ ...card, x: x + inset.x, y: y + inset.y }));
   return { ...tray, clues, slots };

@@ -22,7 +22,7 @@ interface Level {
   turns: readonly number[];
   /** Every shape comes with its mirror image, so a pair never gives the answer away. */
   mirrors: boolean;
-  /** How the other shapes differ from the model: in their longest line, anyhow, or by one square. */
+  /** Plain rivals have another longest line than the model; near ones have one square moved. */
   rivals: 'plain' | 'any' | 'near';
 }
 
@@ -54,7 +54,7 @@ function includesAny(turns: readonly Shape[], shapes: readonly Shape[]): boolean
   return shapes.some((shape) => turns.some((turn) => looksLike(shape, turn)));
 }
 
-/** Neither a turn nor a mirror image of a shape already taken, nor its own twin where pairs are due. */
+/** Unlike every taken shape, turned or flipped. Where mirrors are due, it must have one. */
 function canJoin(shape: Shape, taken: readonly Shape[], level: Level): boolean {
   const twins = [...taken, ...taken.map(mirrored), ...(level.mirrors ? [mirrored(shape)] : [])];
   return spanOf(shape) <= MAX_SPAN && !includesAny(turnsOf(shape), twins);
@@ -74,11 +74,12 @@ function tryRound(
   if (!canJoin(model, [], level)) return undefined;
 
   const taken = [model];
+  const line = longestLine(model);
   const needed = level.mirrors ? level.options / 2 : level.options;
   for (let draws = 0; taken.length < needed; draws++) {
     if (draws === MAX_DRAWS) return undefined;
     const rival = shapeOf(grown(level.rivals === 'near' ? core : FIRST_SQUARE, count, random));
-    const tooAlike = level.rivals === 'plain' && longestLine(rival) === longestLine(model);
+    const tooAlike = level.rivals === 'plain' && longestLine(rival) === line;
     if (!tooAlike && canJoin(rival, taken, level)) taken.push(rival);
   }
 

@@ -6,7 +6,7 @@ export const COLOURS = ['red', 'blue', 'green', 'pink', 'yellow'] as const;
 export type Colour = (typeof COLOURS)[number];
 
 /** A longer shape would be drawn too small on a phone. */
-export const MAX_SPAN = 5;
+export const MAX_SPAN = 4;
 
 const shapeSchema: v.GenericSchema<unknown, Shape> = v.pipe(
   v.array(v.pipe(v.string(), v.regex(/^\.*#[#.]*$/), v.maxLength(MAX_SPAN))),

@@ -41,12 +41,15 @@ function roomsFor(draft: Draft, word: string, direction: Vector): Line[] {
   return rooms;
 }
 
+/** Writes a word in the first of `ways` that has room for it. */
 function write(draft: Draft, word: string, ways: readonly Way[], random: Random): Line | undefined {
-  for (const way of random.shuffle(ways)) {
+  for (const way of ways) {
     for (const direction of random.shuffle(DIRECTIONS[way])) {
       const rooms = roomsFor(draft, word, direction);
       if (rooms.length === 0) continue;
-      const line = random.pick(rooms);
+      // Words that cross make a better hunt, and leave room for the rest to run other ways.
+      const crossing = rooms.filter((room) => room.some((cell) => draft.letters[cell] !== EMPTY));
+      const line = random.pick(ways.length > 1 && crossing.length > 0 ? crossing : rooms);
       line.forEach((cell, index) => (draft.letters[cell] = at(word, index)));
       return line;
     }
@@ -61,7 +64,7 @@ function nearMissOf(word: string, random: Random): string {
   return word.slice(0, place) + wrong + word.slice(place + 1);
 }
 
-/** Fills the empty cells, then changes them until no fault is left. False if that cannot be done. */
+/** Fills the empty cells, then changes them until no fault is left. False if it cannot. */
 function fill({ size, letters }: Draft, placed: readonly PlacedWord[], random: Random): boolean {
   const spare = range(letters.length).filter((cell) => letters[cell] === EMPTY);
   // Each first letter gets a twin, or a hint that lights it up would give its word away.
@@ -99,18 +102,20 @@ export function buildGrid(
 
   return retry(() => {
     const draft = { size, letters: new Array<string>(size * size).fill(EMPTY) };
-    const unusedWays = random.shuffle(ways);
+    const order = random.shuffle(ways);
     const placed: PlacedWord[] = [];
     for (const word of longestFirst) {
-      const way = unusedWays.pop();
-      const line = write(draft, word, way ? [way] : ways, random);
+      // The ways take turns. Once each has a word, any other may stand in for one with no room.
+      const way = at(order, placed.length % order.length);
+      const standIns = placed.length < order.length ? [] : order.filter((other) => other !== way);
+      const line = write(draft, word, [way, ...standIns], random);
       if (!line) return undefined;
       placed.push({ word, line });
     }
     const complete =
       random
         .sample(longestFirst.slice(-2 * decoys), decoys)
-        .every((word) => write(draft, nearMissOf(word, random), ways, random)) &&
+        .every((word) => write(draft, nearMissOf(word, random), random.shuffle(ways), random)) &&
       fill(draft, placed, random);
     if (!complete) return undefined;
     return range(size).map((row) => draft.letters.slice(row * size, (row + 1) * size).join(''));

@@ -35,11 +35,10 @@ function slipFrom(word: string, text: string): Slip | undefined {
 }
 
 // The line's own letters are never quoted: part of a listed word can be a rude one.
-function mendStep(round: WordSearchRound, { part, line }: Selection): Step {
-  const listed = round.list.map(({ word }) => word);
+function mendStep(round: WordSearchRound, { part, line }: Selection, missing: string[]): Step {
   const readings = readingsOf(round, line);
-  const slips = listed.flatMap((word) => readings.flatMap((text) => slipFrom(word, text) ?? []));
-  const { kind, words, values }: Slip = slips[0] ?? { kind: 'unlisted', words: listed };
+  const slips = missing.flatMap((word) => readings.flatMap((text) => slipFrom(word, text) ?? []));
+  const { kind, words, values }: Slip = slips[0] ?? { kind: 'unlisted', words: missing };
   const focus = [part, ...words.map(wordPart)];
   return {
     id: part,
@@ -87,9 +86,8 @@ function searchStep({ rows }: WordSearchRound, words: readonly string[]): Step {
 
 export function nextStep(round: WordSearchRound, answer: Answer): Step {
   const selections = selectionsIn(round, answer);
-  const mistake = selections.find(({ word }) => !word);
-  if (mistake) return mendStep(round, mistake);
   const found = selections.map(({ word }) => word);
   const missing = round.list.map(({ word }) => word).filter((word) => !found.includes(word));
-  return searchStep(round, missing);
+  const mistake = selections.find(({ word }) => !word);
+  return mistake ? mendStep(round, mistake, missing) : searchStep(round, missing);
 }

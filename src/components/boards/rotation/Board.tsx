@@ -24,7 +24,8 @@ export function Board({ round, ...board }: BoardProps<RotationRound>): ReactElem
         <Piece shape={at(options, index)} colour={colour} unit={size / span} />
       )}
       prompt={{
-        aspect: 2.3,
+        // A flatter wheel panel keeps six cards in two rows on a short phone.
+        aspect: options.length > 4 ? 2.4 : 1.8,
         cardsTall: 1.35,
         // The key starts the wheel again for each new hint.
         draw: (frame) => (

@@ -7,47 +7,45 @@ import type { Frame } from '@/components/Measured';
 import { tones } from '@/config/colors';
 import { radius, space } from '@/config/spacing';
 import { say } from '@/i18n';
-import { turnsOf } from '@/puzzles/rotation/shape';
+import { sum } from '@/lib/lists';
+import { spanOf, turnsOf, widthOf } from '@/puzzles/rotation/shape';
 
 import { Cell } from '../Cell';
 import { modelLabel } from './labels';
+import { Piece } from './Piece';
 import { TurningWheel } from './TurningWheel';
 import { Wheel, type WheelProps } from './Wheel';
 
+/** The room between still pictures, in squares. */
+const STILL_GAP = 1.5;
 /** The width of the sign between two wheels, in wheels. */
-const STILL_SIGN = 0.18;
-const REPLAY_SIGN = 0.36;
+const REPLAY_SIGN = 0.3;
 
 interface Props extends Omit<WheelProps, 'size'>, Frame {
   /** How many quarter turns a hint shows: none without a hint. */
   quarters: number;
 }
 
-function wheelSize({ width, height }: Frame, wheelsWide: number): number {
-  return Math.min(height - space.lg, (width - space.xl) / wheelsWide);
-}
-
 function StillTurns({ shape, colour, quarters, ...frame }: Props): ReactElement {
-  const size = wheelSize(frame, 1 + quarters * (1 + STILL_SIGN));
+  const turns = turnsOf(shape).slice(0, quarters + 1);
+  const squaresWide = sum(turns.map(widthOf)) + turns.length * STILL_GAP;
+  const unit = Math.min(frame.width / squaresWide, frame.height / (spanOf(shape) + STILL_GAP));
   return (
     <Cell label={modelLabel(shape, quarters)} emphasis="hint" style={[frame, styles.panel]}>
-      {turnsOf(shape)
-        .slice(0, quarters + 1)
-        .map((turn, index) => (
-          <Fragment key={index}>
-            {index > 0 && (
-              <Icon name="caret-forward" size={size * STILL_SIGN} color={tones.hint.ink} />
-            )}
-            <Wheel shape={turn} colour={colour} size={size} />
-          </Fragment>
-        ))}
+      {turns.map((turn, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Icon name="refresh" size={unit} color={tones.hint.ink} />}
+          <Piece shape={turn} colour={colour} unit={unit} />
+        </Fragment>
+      ))}
     </Cell>
   );
 }
 
 function MovingTurns({ shape, colour, quarters, ...frame }: Props): ReactElement {
   const [replays, setReplays] = useState(0);
-  const wheel = { shape, colour, size: wheelSize(frame, 2 + 2 * REPLAY_SIGN) };
+  const size = Math.min(frame.height - space.lg, (frame.width - space.xxl) / (2 + REPLAY_SIGN));
+  const wheel = { shape, colour, size };
   return (
     <Cell
       testID="board-replay"
@@ -57,7 +55,7 @@ function MovingTurns({ shape, colour, quarters, ...frame }: Props): ReactElement
       style={[frame, styles.panel]}
     >
       <Wheel {...wheel} />
-      <Icon name="refresh-circle" size={wheel.size * REPLAY_SIGN} color={tones.hint.ink} />
+      <Icon name="refresh-circle" size={size * REPLAY_SIGN} color={tones.hint.ink} />
       <TurningWheel key={replays} quarters={quarters} {...wheel} />
     </Cell>
   );

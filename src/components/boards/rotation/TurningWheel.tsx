@@ -1,36 +1,31 @@
 import { useEffect, type ReactElement } from 'react';
 import Animated, {
+  Easing,
   useAnimatedStyle,
   useSharedValue,
-  withDelay,
-  withSequence,
   withTiming,
 } from 'react-native-reanimated';
 
-import { range } from '@/lib/lists';
-
 import { Wheel, type WheelProps } from './Wheel';
 
-const TURN_TIME = 900;
-const FIRST_PAUSE = 500;
-/** Long enough to look over the cards before the next turn. */
-const PAUSE = 1400;
+const QUARTER_TIME = 2000;
+/** The share of that time spent at rest before turning, so that a child can look over the cards. */
+const REST = 0.55;
 
 export function TurningWheel({
   quarters,
   ...wheel
 }: WheelProps & { quarters: number }): ReactElement {
-  const degrees = useSharedValue(0);
+  const clock = useSharedValue(0);
   useEffect(() => {
-    const turns = range(quarters).map((done) =>
-      withDelay(
-        done === 0 ? FIRST_PAUSE : PAUSE,
-        withTiming((done + 1) * 90, { duration: TURN_TIME }),
-      ),
-    );
-    degrees.set(withSequence(...turns));
-  }, [degrees, quarters]);
-  const spin = useAnimatedStyle(() => ({ transform: [{ rotate: `${degrees.get()}deg` }] }));
+    clock.set(withTiming(quarters, { duration: quarters * QUARTER_TIME, easing: Easing.linear }));
+  }, [clock, quarters]);
+  const spin = useAnimatedStyle(() => {
+    const done = Math.floor(clock.get());
+    const underWay = Math.max(0, clock.get() - done - REST) / (1 - REST);
+    const eased = (1 - Math.cos(underWay * Math.PI)) / 2;
+    return { transform: [{ rotate: `${((done + eased) * 90).toFixed(2)}deg` }] };
+  });
   return (
     <Animated.View testID="board-turning" style={spin}>
       <Wheel {...wheel} />

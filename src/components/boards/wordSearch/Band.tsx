@@ -8,7 +8,8 @@ import type { Line } from '@/puzzles/wordSearch/grid';
 import { emphasisStyles, spokenLabel, type Emphasis } from '../Cell';
 import { centreOf, type GridScale } from './layout';
 
-const THICKNESS = 0.76;
+/** In cells. Any thicker, and bands on neighbouring diagonals would overlap. */
+const THICKNESS = Math.SQRT1_2;
 /** A hex opacity that lets one band show through another. */
 const SEE_THROUGH = '59';
 

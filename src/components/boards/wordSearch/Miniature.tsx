@@ -31,7 +31,7 @@ function TinyGrid({ rows, line, cellSize, color }: Props): ReactElement {
           {row.split('').map((letter, x) => (
             <View key={x} style={[arrange.centre, { width: cellSize, height: cellSize }]}>
               <Glyph
-                size={cellSize * 0.6}
+                size={cellSize * 0.64}
                 color={line.includes(y * size + x) ? colors.text : color}
               >
                 {letter}
@@ -45,7 +45,7 @@ function TinyGrid({ rows, line, cellSize, color }: Props): ReactElement {
 }
 
 export function Example({ width, tone }: ExampleProps): ReactElement {
-  const cellSize = width * 0.135;
+  const cellSize = width * 0.16;
   return (
     <Row style={{ width }}>
       <Row style={arrange.fill}>
@@ -60,14 +60,15 @@ export function Example({ width, tone }: ExampleProps): ReactElement {
       </Row>
       <View style={styles.sheet}>
         <TinyGrid
-          rows={['mobe', 'cats', 'lunr', 'hepk']}
-          line={[4, 5, 6]}
+          rows={['mob', 'lun', 'cat']}
+          line={[6, 7, 8]}
           cellSize={cellSize}
           color={colors.softText}
         />
-        <View style={[styles.over, { left: cellSize * 2.45, top: cellSize * 1.8 }]}>
-          <Icon name="hand-left" size={cellSize * 1.2} color={tone.ink} />
-        </View>
+        <Row style={[styles.gesture, { marginTop: -cellSize * 0.22 }]}>
+          <Icon name="arrow-forward" size={cellSize * 0.6} color={tone.ink} />
+          <Icon name="hand-left" size={cellSize * 0.85} color={tone.ink} />
+        </Row>
       </View>
     </Row>
   );
@@ -75,7 +76,7 @@ export function Example({ width, tone }: ExampleProps): ReactElement {
 
 export function Emblem({ size, tone }: EmblemProps): ReactElement {
   return (
-    <TinyGrid rows={['sel', 'kuv', 'ern']} line={[0, 4, 8]} cellSize={size / 3} color={tone.ink} />
+    <TinyGrid rows={['keb', 'owl', 'ncs']} line={[3, 4, 5]} cellSize={size / 3} color={tone.ink} />
   );
 }
 
@@ -87,5 +88,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radius.md,
   },
-  over: { position: 'absolute' },
+  gesture: { justifyContent: 'flex-end' },
 });

@@ -10,7 +10,8 @@ import { useLayout } from '@/hooks/useLayout';
 import { IconButton } from './Button';
 import { Card } from './Card';
 import { Settling } from './Footer';
-import { SafeArea, ScrollingColumn } from './Screen';
+import { SafeArea } from './Screen';
+import { ScrollingColumn } from './ScrollingColumn';
 import { Text } from './Text';
 
 interface Props {

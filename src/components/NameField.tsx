@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { use, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -8,7 +8,8 @@ import { radius, space } from '@/config/spacing';
 import { useLayout } from '@/hooks/useLayout';
 import { MAX_NAME_LENGTH, type NameProblem } from '@/rules/names';
 
-import { Text } from './Text';
+import { TypingIn } from './ScrollingColumn';
+import { AnnouncedText, Text } from './Text';
 import { textSize } from './textSize';
 
 interface Props extends TextInputProps {
@@ -20,19 +21,31 @@ interface Props extends TextInputProps {
 export function NameField({ label, problem, ...rest }: Props): ReactElement {
   const { t } = useTranslation();
   const { scale } = useLayout();
+  const noteTyping = use(TypingIn);
+  const field = useRef<View>(null);
+  const input = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (problem) input.current?.focus();
+  }, [problem]);
+
   return (
-    <View style={styles.field}>
+    <View ref={field} collapsable={false} style={styles.field}>
       {/* The problem takes the label's place above the field, where no keyboard can hide it. */}
-      <Text
-        key={problem}
-        role={problem && 'alert'}
-        variant="label"
-        color={problem ? tones.lookAgain.ink : colors.softText}
-      >
-        {problem ? t(`names.${problem}`, { max: MAX_NAME_LENGTH }) : label}
-      </Text>
+      {problem ? (
+        <AnnouncedText role="alert" variant="label" color={tones.lookAgain.ink}>
+          {t(`names.${problem}`, { max: MAX_NAME_LENGTH })}
+        </AnnouncedText>
+      ) : (
+        <Text variant="label" color={colors.softText}>
+          {label}
+        </Text>
+      )}
       <TextInput
+        ref={input}
         aria-label={label}
+        onFocus={() => noteTyping(field.current)}
+        onBlur={() => noteTyping(null)}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

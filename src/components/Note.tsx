@@ -7,7 +7,7 @@ import { useLayout } from '@/hooks/useLayout';
 
 import { Icon, type IconName } from './Icon';
 import { arrange, Row } from './Row';
-import { Text } from './Text';
+import { AnnouncedText, Text } from './Text';
 
 interface Props {
   icon: IconName;
@@ -21,12 +21,13 @@ interface Props {
 /** A sentence with an icon. */
 export function Note({ icon, tone, alert = false, testID, children }: Props): ReactElement {
   const { scale } = useLayout();
+  const Words = alert ? AnnouncedText : Text;
   return (
     <Row style={alert && [styles.alert, { backgroundColor: tone.tint }]}>
       <Icon name={icon} size={22 * scale} color={tone.ink} />
-      <Text testID={testID} role={alert ? 'alert' : undefined} style={arrange.fill}>
+      <Words testID={testID} style={arrange.fill}>
         {children}
-      </Text>
+      </Words>
     </Row>
   );
 }

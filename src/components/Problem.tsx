@@ -8,7 +8,8 @@ import { useLayout } from '@/hooks/useLayout';
 import { Ponder } from './art/Ponder';
 import { Button } from './Button';
 import { Card } from './Card';
-import { Screen, ScrollingColumn } from './Screen';
+import { Screen } from './Screen';
+import { ScrollingColumn } from './ScrollingColumn';
 import { Text } from './Text';
 
 interface Props {

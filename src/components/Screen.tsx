@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, tones, type Tone } from '@/config/colors';
@@ -52,33 +52,8 @@ export function Column({ style, ...rest }: ViewProps): ReactElement {
   return <View style={[styles.column, size, style]} {...rest} />;
 }
 
-interface ScrollingProps {
-  /** Where the content sits when it is shorter than the screen. */
-  align?: 'flex-start' | 'center';
-  /** Goes above the column, across the whole screen. */
-  above?: ReactNode;
-  children: ReactNode;
-}
-
-export function ScrollingColumn({
-  align = 'flex-start',
-  above,
-  children,
-}: ScrollingProps): ReactElement {
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.scrolled, { justifyContent: align }]}
-    >
-      {above}
-      <Column>{children}</Column>
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.md },
-  scrolled: { flexGrow: 1, paddingVertical: space.md },
 });

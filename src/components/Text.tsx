@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Text as NativeText, type TextProps } from 'react-native';
 
 import { colors } from '@/config/colors';
 import { fonts, MAX_TEXT_GROWTH, textVariants, type TextVariant } from '@/config/fonts';
@@ -39,6 +39,12 @@ export function Text({
       {...rest}
     />
   );
+}
+
+/** Words that a screen reader says as they appear: by their role in a browser, by call on a phone. */
+export function AnnouncedText(props: Props & { children: string }): ReactElement {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(props.children), [props.children]);
+  return <Text role="status" {...props} />;
 }
 
 interface GlyphProps extends TextProps {

@@ -20,6 +20,7 @@ export function Touchable({ label, onPress, style, ...rest }: TouchableProps): R
   return (
     <Pressable
       role="button"
+      android_disableSound
       aria-label={label}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed]}

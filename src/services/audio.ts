@@ -13,17 +13,22 @@ const SOUNDS = {
 
 type Sound = keyof typeof SOUNDS;
 export type Cue = Exclude<Sound, 'music'>;
+type Players = Record<Sound, AudioPlayer>;
 
-const players: Partial<Record<Sound, AudioPlayer>> = {};
-let ready: Promise<void> | undefined;
+let loading: Promise<Players> | undefined;
 let musicWanted = false;
 
+/** All at once, so that no sound has to be fetched in the middle of a move. */
+async function loadPlayers(): Promise<Players> {
+  await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
+  const players = Object.entries(SOUNDS).map(([sound, file]) => [sound, createAudioPlayer(file)]);
+  await audioAllowed;
+  return Object.fromEntries(players);
+}
+
 async function playerFor(sound: Sound): Promise<AudioPlayer> {
-  ready ??= audioAllowed.then(() =>
-    setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' }),
-  );
-  await ready;
-  return (players[sound] ??= createAudioPlayer(SOUNDS[sound]));
+  loading ??= loadPlayers();
+  return (await loading)[sound];
 }
 
 /** Sound is a nicety: the app plays on in silence when it fails. */

@@ -1,12 +1,12 @@
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { SIDE_TONES, SideMark } from '@/components/games/SideMark';
 import { arrange } from '@/components/Row';
 import { Column } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { AnnouncedText } from '@/components/Text';
 import { tones } from '@/config/colors';
 import { space } from '@/config/spacing';
 import type { Outcome, Position } from '@/games/contract';
@@ -35,9 +35,6 @@ export const TurnBanner = memo(function TurnBanner(props: Props): ReactElement {
     return t(started ? 'game.passTo' : 'game.starts', { name });
   }
 
-  const words = sentence();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(words), [words]);
-
   return (
     <Column>
       <Card
@@ -49,15 +46,15 @@ export const TurnBanner = memo(function TurnBanner(props: Props): ReactElement {
         ]}
       >
         {subject !== 'draw' && <SideMark side={subject} size={32 * scale} />}
-        <Text
+        <AnnouncedText
           testID="game-banner"
-          role="status"
+
           variant="title"
           color={tone.ink}
           style={arrange.shrink}
         >
-          {words}
-        </Text>
+          {sentence()}
+        </AnnouncedText>
       </Card>
     </Column>
   );

@@ -9,7 +9,7 @@ import { Dialog } from '@/components/Dialog';
 import { useFarmNavigation, type ScreenProps } from '@/components/navigation/routes';
 import { NumberPad } from '@/components/NumberPad';
 import { arrange, Row } from '@/components/Row';
-import { Text } from '@/components/Text';
+import { AnnouncedText, Text } from '@/components/Text';
 import { colors, tones } from '@/config/colors';
 import { radius } from '@/config/spacing';
 import { useLayout } from '@/hooks/useLayout';
@@ -36,9 +36,9 @@ function Question({ left, right, onPass }: GateQuestion & { onPass: () => void }
 
   return (
     <>
-      <Text role="status" centred color={missed ? tones.lookAgain.ink : colors.text}>
+      <AnnouncedText centred color={missed ? tones.lookAgain.ink : colors.text}>
         {t(missed ? 'gate.missed' : 'gate.ask')}
-      </Text>
+      </AnnouncedText>
       <Row style={arrange.centre}>
         <Text testID="gate-question" variant="display">
           {t('gate.question', { left, right })}

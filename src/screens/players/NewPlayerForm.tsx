@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { Footer } from '@/components/Footer';
 import { NameField } from '@/components/NameField';
 import { Option } from '@/components/Option';
-import { ScrollingColumn } from '@/components/Screen';
+import { ScrollingColumn } from '@/components/ScrollingColumn';
 import { Text } from '@/components/Text';
 import { radius, space } from '@/config/spacing';
 import { useLayout } from '@/hooks/useLayout';

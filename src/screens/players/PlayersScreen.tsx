@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '@/components/Header';
-import { Screen, ScrollingColumn } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
+import { ScrollingColumn } from '@/components/ScrollingColumn';
 import { Section } from '@/components/Section';
 
 import { PlayerList } from './PlayerList';

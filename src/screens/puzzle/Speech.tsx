@@ -1,12 +1,12 @@
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Ponder } from '@/components/art/Ponder';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { arrange, Row } from '@/components/Row';
-import { Text } from '@/components/Text';
+import { AnnouncedText } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, tones } from '@/config/colors';
 import { textVariants } from '@/config/fonts';
@@ -31,8 +31,6 @@ export const Speech = memo(function Speech({ words, background, onReread }: Prop
   const minHeight = 3 * textVariants.body.line * textScale + 2 * PADDING;
   const ponder = <Ponder size={52 * scale} />;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(words), [words]);
-
   return (
     <Row style={styles.speech}>
       {onReread ? (
@@ -52,9 +50,7 @@ export const Speech = memo(function Speech({ words, background, onReread }: Prop
         ]}
       >
         <View style={[styles.tail, { backgroundColor: background }]} />
-        <Text testID="puzzle-speech" role="status">
-          {words}
-        </Text>
+        <AnnouncedText testID="puzzle-speech">{words}</AnnouncedText>
       </Card>
     </Row>
   );

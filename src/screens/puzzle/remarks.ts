@@ -2,7 +2,7 @@ import { colors, tones } from '@/config/colors';
 import type { Message } from '@/i18n/message';
 import { at } from '@/lib/lists';
 import type { Advice, Part } from '@/puzzles/contract';
-import { shownAdvice } from '@/puzzles/hints';
+import { shownAdvice } from '@/puzzles/play';
 import { verdictsOf, type Progress } from '@/puzzles/progress';
 import { puzzleFor } from '@/puzzles/registry';
 

@@ -1,9 +1,10 @@
 import { at } from '@/lib/lists';
 import { MAX_HINTS } from '@/rules/stars';
 
-import type { Advice } from './contract';
-import { isStepOpen, playMove, shownHint } from './play';
+import { isSolved } from './contract';
+import { playMove } from './play';
 import { boardsFromShown, stepOf, verdictsOf, type GivenHint, type Progress } from './progress';
+import { puzzleFor } from './registry';
 
 /** A board with a mistake comes first, then an unfinished one; the one in view before others. */
 function boardToHelp(progress: Progress): number | undefined {
@@ -12,6 +13,15 @@ function boardToHelp(progress: Progress): number | undefined {
   return (
     order.find((index) => at(verdicts, index).wrong.length > 0) ??
     order.find((index) => !at(verdicts, index).filled)
+  );
+}
+
+/** Whether the step that a hint spoke of is still the one to take. */
+function isStepOpen(progress: Progress, hint: GivenHint): boolean {
+  const { round, answer } = at(progress.boards, hint.board);
+  return (
+    !isSolved(puzzleFor(progress.puzzleType).check(round, answer)) &&
+    stepOf(progress, { board: hint.board, answer }).id === stepOf(progress, hint).id
   );
 }
 
@@ -41,9 +51,4 @@ export function takeHint(progress: Progress): Progress {
   const turned = { ...progress, shown: board };
   const helped = hint.kind === 'worked' ? playMove(turned, stepOf(turned, hint).move) : turned;
   return { ...helped, hints: [...progress.hints, hint], remark: progress.hints.length };
-}
-
-export function shownAdvice(progress: Progress): Advice | undefined {
-  const hint = shownHint(progress);
-  return hint && stepOf(progress, hint)[hint.kind];
 }

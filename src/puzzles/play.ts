@@ -1,30 +1,14 @@
 import { at } from '@/lib/lists';
 
-import { applyMove, isSolved, type Move } from './contract';
-import { stepOf, verdictsOf, type GivenHint, type Progress } from './progress';
+import { applyMove, type Advice, type Move } from './contract';
+import { stepOf, verdictsOf, type Progress } from './progress';
 import { puzzleFor } from './registry';
 
 export type CheckOutcome = 'solved' | 'mistakes' | 'keepGoing';
 
-export function shownHint({ remark, hints }: Progress): GivenHint | undefined {
-  return typeof remark === 'number' ? hints[remark] : undefined;
-}
-
-/** Whether the step that a hint spoke of is still the one to take. */
-export function isStepOpen(progress: Progress, hint: GivenHint): boolean {
-  const { round, answer } = at(progress.boards, hint.board);
-  return (
-    !isSolved(puzzleFor(progress.puzzleType).check(round, answer)) &&
-    stepOf(progress, { board: hint.board, answer }).id === stepOf(progress, hint).id
-  );
-}
-
-/** A nudge stays up while the child works on it. Anything else gives way to the instruction. */
-function withFittingRemark(progress: Progress): Progress {
-  const hint = shownHint(progress);
-  const stillFits =
-    hint?.kind === 'nudge' && hint.board === progress.shown && isStepOpen(progress, hint);
-  return stillFits ? progress : { ...progress, remark: 'instruction' };
+export function shownAdvice(progress: Progress): Advice | undefined {
+  const hint = typeof progress.remark === 'number' ? progress.hints[progress.remark] : undefined;
+  return hint && stepOf(progress, hint)[hint.kind];
 }
 
 /** Makes a move on the board in view. One that the board cannot hold changes nothing. */
@@ -37,11 +21,13 @@ export function playMove(progress: Progress, move: Move): Progress {
 
   const moved = { ...board, answer, marks: board.marks.filter(unchanged) };
   const boards = progress.boards.map((other) => (other === board ? moved : other));
-  return withFittingRemark({ ...progress, boards });
+  // A hint stays up while the child works where it points, right or wrong: only Check judges.
+  const hintStays = shownAdvice(progress)?.focus.some((part) => part in move);
+  return { ...progress, boards, remark: hintStays ? progress.remark : 'instruction' };
 }
 
 export function showBoard(progress: Progress, shown: number): Progress {
-  return shown === progress.shown ? progress : withFittingRemark({ ...progress, shown });
+  return shown === progress.shown ? progress : { ...progress, shown, remark: 'instruction' };
 }
 
 /** Judges every round, and turns to the first that is wrong or else unanswered. */

@@ -22,10 +22,10 @@ export async function createDisk(bytes?: Uint8Array) {
     }
   }
 
-  /** Like a new process, a new connection loses whatever the last one had not committed. */
+  /** Like a new process, a new connection loses the last one's pragmas and uncommitted work. */
   async function connect() {
     const connection = ++connections;
-    disk.bytes();
+    sqlite.exec('SAVEPOINT any; ROLLBACK; PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF');
 
     async function statement(sql: string, run) {
       if (connection !== connections) return new Promise(() => {});
@@ -60,7 +60,6 @@ export async function createDisk(bytes?: Uint8Array) {
     after: (_sql: string): unknown => undefined,
     connect,
     rows,
-    /** Closes and reopens the file, which also forgets the connection's pragmas. */
     bytes: (): Uint8Array => sqlite.export(),
     /** Every row of every table. */
     contents() {

@@ -35,6 +35,7 @@ for (const type of PUZZLE_TYPES) {
       await app.tap('puzzle-hint');
       await shoot('hint');
       await fillIn(app, { steps: 2 });
+      await app.tap('puzzle-check');
       await makeMistake(app);
       await app.tap('puzzle-check');
       await shoot('mistake');

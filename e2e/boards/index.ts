@@ -1,25 +1,22 @@
-import { equationFillHands } from './equationFill';
+import { blanksHands } from './blanks';
+import { choiceHands } from './choice';
 import { gridDeductionHands } from './gridDeduction';
-import { numberGridHands } from './numberGrid';
-import { oddOneOutHands } from './oddOneOut';
 import { orderingHands } from './ordering';
-import { patternMatchHands } from './patternMatch';
-import { rotationHands } from './rotation';
 import { scrambleHands } from './scramble';
 import { spotDifferenceHands } from './spotDifference';
-import { vocabMatchHands } from './vocabMatch';
+import { tileHands } from './tiles';
 import { wordSearchHands } from './wordSearch';
 
 export const HANDS = {
-  equation_fill: equationFillHands,
+  equation_fill: blanksHands,
   grid_deduction: gridDeductionHands,
-  number_grid: numberGridHands,
-  odd_one_out: oddOneOutHands,
+  number_grid: blanksHands,
+  odd_one_out: choiceHands,
   ordering: orderingHands,
-  pattern_match: patternMatchHands,
-  rotation: rotationHands,
+  pattern_match: choiceHands,
+  rotation: choiceHands,
   scramble: scrambleHands,
   spot_difference: spotDifferenceHands,
-  vocab_match: vocabMatchHands,
+  vocab_match: tileHands,
   word_search: wordSearchHands,
 };

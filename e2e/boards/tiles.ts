@@ -33,15 +33,7 @@ function carrying(
   };
 }
 
-/** Chromium takes a finger that lifts at speed for a fling, and spends the next tap stopping it. */
-const REST_BEFORE_LIFTING = 100;
-
-async function dragAndRest(app: App, from: string, to: string) {
-  const rest = () => app.page.waitForTimeout(REST_BEFORE_LIFTING);
-  await app.swipe(await app.centreOf(from), await app.centreOf(to), rest);
-}
-
 export const tileHands: Hands<unknown> = {
   tap: carrying((app, from, to) => app.tap(from, to)),
-  drag: carrying(dragAndRest),
+  drag: carrying((app, from, to) => app.drag(from, to)),
 };

@@ -6,6 +6,9 @@ import { readDatabaseFile, writeDatabaseFile } from './storedFile';
 
 type Target = string | Locator;
 
+/** Chromium takes a finger that lifts at speed for a fling, and spends the next tap stopping it. */
+const REST_BEFORE_LIFTING = 100;
+
 /** The app in a browser, as a finger and an eye meet it. */
 export class App {
   constructor(readonly page: Page) {}
@@ -54,6 +57,7 @@ export class App {
       });
     }
     await midway();
+    await this.page.waitForTimeout(REST_BEFORE_LIFTING);
     await touch('touchEnd');
     await session.detach();
   }

@@ -1,23 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withDelay,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-/** Runs from 0 to 1 once. Under reduce-motion it is 1 from the start. */
-export function useOneShot(duration: number, delay = 0): SharedValue<number> {
-  const progress = useSharedValue(useReducedMotion() ? 1 : 0);
-  useEffect(() => {
-    progress.set(withDelay(delay, withTiming(1, { duration, easing: Easing.out(Easing.quad) })));
-  }, [delay, duration, progress]);
-  return progress;
-}
+import { useOneShot } from '@/hooks/useOneShot';
 
 interface Props extends ViewProps {
   delay?: number;
@@ -25,7 +10,7 @@ interface Props extends ViewProps {
 
 /** Pops its children into view. */
 export function Arrive({ delay, style, ...rest }: Props): ReactElement {
-  const progress = useOneShot(420, delay);
+  const progress = useOneShot({ duration: 420, delay });
   const pop = useAnimatedStyle(() => {
     const time = progress.get();
     const overshoot = 0.22 * Math.sin(time * Math.PI);

@@ -4,9 +4,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { colors } from '@/config/colors';
 import { palette } from '@/config/palette';
+import { useOneShot } from '@/hooks/useOneShot';
 import { at, range } from '@/lib/lists';
-
-import { useOneShot } from './Arrive';
 
 const COUNT = 22;
 const PETAL_COLOURS = [
@@ -51,7 +50,7 @@ function Petal({ index, reach, progress }: PetalProps): ReactElement {
 /** One soft burst of petals. */
 export function Petals(): ReactElement {
   const { width, height } = useWindowDimensions();
-  const progress = useOneShot(3000);
+  const progress = useOneShot({ duration: 3000 });
   return (
     <View aria-hidden style={styles.origin}>
       {range(COUNT).map((index) => (

@@ -3,8 +3,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { viewFor } from '@/components/boards/registry';
 import { tones } from '@/config/colors';
-import { shownAdvice, takeHint } from '@/puzzles/hints';
-import { checkPage, playMove } from '@/puzzles/play';
+import { takeHint } from '@/puzzles/hints';
+import { checkPage, playMove, shownAdvice } from '@/puzzles/play';
 
 const single = (first, sign, second, gap) => ({
   kind: 'single',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Picture } from '@/components/art/Picture';
+import { centreOf, squareAt } from '@/components/grid';
 import { colors, tones, type Tone } from '@/config/colors';
 import { palette } from '@/config/palette';
 import type { Claim } from '@/games/claims';
@@ -10,7 +11,6 @@ import { range } from '@/lib/lists';
 
 import { Drawing } from './Drawing';
 import { DiscShape } from './fourInARow/Disc';
-import { centreOf, squareAt } from './grid';
 import { GLOW } from './lastMove';
 import { CARD_CORNER, CardBack } from './memory/CardBack';
 import { SIDE_TONES, SideShape } from './SideMark';

@@ -2,6 +2,7 @@ import app from './app.json';
 import games from './games.json';
 import equationFill from './puzzles/equationFill.json';
 import gridDeduction from './puzzles/gridDeduction.json';
+import ladybird from './puzzles/ladybird.json';
 import numberGrid from './puzzles/numberGrid.json';
 import oddOneOut from './puzzles/oddOneOut.json';
 import ordering from './puzzles/ordering.json';
@@ -15,6 +16,7 @@ import wordSearch from './puzzles/wordSearch.json';
 export const en = {
   ...app,
   games,
+  ladybird,
   grid_deduction: gridDeduction,
   ordering,
   number_grid: numberGrid,

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useOneShot } from '@/components/Arrive';
 import { PLACE_ASPECT, PlaceArt } from '@/components/art/farm/PlaceArt';
 import { Card } from '@/components/Card';
 import { useFarmNavigation } from '@/components/navigation/routes';
@@ -14,6 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import { tones } from '@/config/colors';
 import { radius, space } from '@/config/spacing';
 import { useLayout } from '@/hooks/useLayout';
+import { useOneShot } from '@/hooks/useOneShot';
 import { WORLDS, type WorldKey } from '@/rules/worlds';
 import type { Standing } from '@/types/records';
 
@@ -26,7 +26,7 @@ interface ArtProps {
 
 /** The sleeping picture, lifting off a place that has just opened. */
 function LiftingMist({ world, width }: ArtProps): ReactElement {
-  const progress = useOneShot(1400, 500);
+  const progress = useOneShot({ duration: 1400, delay: 500 });
   const lift = useAnimatedStyle(() => ({ opacity: 1 - progress.get() }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, lift]}>

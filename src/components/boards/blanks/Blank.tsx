@@ -81,12 +81,7 @@ export const Blank = memo(function Blank({
         )}
         {/* The writing line shows which blank is selected even under a hint's or a mark's ring. */}
         {selected && !circle && (
-          <View
-            style={[
-              styles.writingLine,
-              { bottom: height * (circle ? 0.12 : 0.05), height: height * 0.06 },
-            ]}
-          />
+          <View style={[styles.writingLine, { bottom: height * 0.05, height: height * 0.06 }]} />
         )}
       </Cell>
       {/* In a sign's blank the line would read as a minus, so an arrow points at it instead. */}

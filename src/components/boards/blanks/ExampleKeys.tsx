@@ -5,8 +5,8 @@ import { Row } from '@/components/Row';
 import { Glyph } from '@/components/Text';
 
 import { Cell } from '../Cell';
+import { Hand } from '../Hand';
 import { PEN } from './Blank';
-import { Finger } from './Finger';
 
 /** A scrap of the pad for a How to play card, with a hand on the key that was pressed. */
 export function ExampleKeys({
@@ -31,7 +31,7 @@ export function ExampleKeys({
           </Cell>
           {digit === pressed && (
             <View style={[styles.hand, { top: size * 0.6, left: size * 0.45 }]}>
-              <Finger size={size} />
+              <Hand size={size} />
             </View>
           )}
         </View>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
 import { arrange, Row } from '@/components/Row';
 import { radius } from '@/config/spacing';
 import { range } from '@/lib/lists';
@@ -14,6 +13,7 @@ import {
 } from '@/puzzles/gridDeduction/round';
 
 import type { ExampleProps } from '../contract';
+import { Hand } from '../Hand';
 import { Mark } from './Mark';
 import { PictureClue } from './PictureClue';
 import { Table } from './Table';
@@ -56,7 +56,7 @@ export function Example({ width, tone }: ExampleProps): ReactElement {
           {[1, 2].map((taps) => (
             <Row key={taps} style={{ gap: unit * 0.15 }}>
               {range(taps).map((tap) => (
-                <Icon key={tap} name="hand-left" size={unit} />
+                <Hand key={tap} size={unit} />
               ))}
               <Mark yes={taps === 2} size={unit * 1.3} tone={tone} />
             </Row>

@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Illustration } from '@/components/art/farm/Illustration';
-import { squareAround } from '@/components/games/grid';
+import { squareAround } from '@/components/grid';
 import type { Frame } from '@/components/Measured';
 import { palette } from '@/config/palette';
 import { radius } from '@/config/spacing';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { squareAt } from '@/components/games/grid';
+import { squareAt } from '@/components/grid';
 import type { Frame } from '@/components/Measured';
 import { arrange } from '@/components/Row';
 import { palette } from '@/config/palette';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Arrive } from '@/components/Arrive';
 import { Picture } from '@/components/art/Picture';
-import { rowAndColumn } from '@/components/games/grid';
+import { rowAndColumn } from '@/components/grid';
 import { Glyph } from '@/components/Text';
 import { tones, type Tone } from '@/config/colors';
 import { radius } from '@/config/spacing';

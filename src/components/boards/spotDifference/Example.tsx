@@ -2,11 +2,11 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Picture } from '@/components/art/Picture';
-import { Icon } from '@/components/Icon';
 import { Pinned } from '@/components/Pinned';
 import { arrange, Row } from '@/components/Row';
 
 import type { ExampleProps } from '../contract';
+import { Hand } from '../Hand';
 import { Ring } from './Ring';
 import { Tally } from './Tally';
 import { Vignette } from './Vignette';
@@ -47,7 +47,7 @@ export function Example({ width, tone }: ExampleProps): ReactElement {
       </Row>
       <Tally placed={2} total={2} scale={unit * 0.4} tone={tone} />
       <Pinned x={92 * unit} y={48 * unit}>
-        <Icon name="hand-left" size={14 * unit} color={tone.ink} />
+        <Hand size={14 * unit} />
       </Pinned>
     </View>
   );

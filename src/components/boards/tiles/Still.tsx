@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import type { Tone } from '@/config/colors';
 
+import { Hand } from '../Hand';
 import { placedAt, type Rect } from './rects';
 import { tileLook } from './Tile';
 
@@ -37,7 +38,7 @@ export function CarryUp({ tile, tone }: { tile: Rect; tone: Tone }): ReactElemen
       <View
         style={{ position: 'absolute', left: x + width - height * 0.25, top: y + height * 0.35 }}
       >
-        <Icon name="hand-left" size={height * 0.7} color={tone.ink} />
+        <Hand size={height * 0.75} />
       </View>
     </>
   );

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { useOneShot } from '@/components/Arrive';
 import { colors, tones, type Tone } from '@/config/colors';
 import { softShadow } from '@/config/layout';
 import { radius } from '@/config/spacing';
 import type { Point } from '@/hooks/useDrag';
+import { useOneShot } from '@/hooks/useOneShot';
 
 import { placedAt, type Rect } from './rects';
 
@@ -39,7 +39,7 @@ export const spotStyles = StyleSheet.create({
 
 /** Lets a tile's face settle as it is put down. */
 export function Landing({ children }: { children: ReactNode }): ReactElement {
-  const progress = useOneShot(220);
+  const progress = useOneShot({ duration: 220 });
   const settle = useAnimatedStyle(() => ({ transform: [{ scale: 1.2 - 0.2 * progress.get() }] }));
   return <Animated.View style={[styles.untouchable, settle]}>{children}</Animated.View>;
 }

@@ -9,6 +9,7 @@ import { radius } from '@/config/spacing';
 import type { Line } from '@/puzzles/wordSearch/grid';
 
 import type { EmblemProps, ExampleProps } from '../contract';
+import { Hand } from '../Hand';
 import { Band } from './Band';
 import { GRID_PADDING } from './layout';
 import { WordCard } from './WordList';
@@ -67,7 +68,7 @@ export function Example({ width, tone }: ExampleProps): ReactElement {
         />
         <Row style={[styles.gesture, { marginTop: -cellSize * 0.22 }]}>
           <Icon name="arrow-forward" size={cellSize * 0.6} color={tone.ink} />
-          <Icon name="hand-left" size={cellSize * 0.85} color={tone.ink} />
+          <Hand size={cellSize * 0.85} />
         </Row>
       </View>
     </Row>

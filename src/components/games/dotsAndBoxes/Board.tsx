@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 
 import { Card } from '@/components/Card';
+import { centreOf, rowAndColumn, squareAt } from '@/components/grid';
 import { colors } from '@/config/colors';
 import { countHeld } from '@/games/claims';
 import type { Side } from '@/games/contract';
@@ -12,7 +13,6 @@ import { range } from '@/lib/lists';
 
 import type { GameBoardProps } from '../contract';
 import { Drawing } from '../Drawing';
-import { centreOf, rowAndColumn, squareAt } from '../grid';
 import { Scored } from '../Scored';
 import { SIDE_TONES, SideMark } from '../SideMark';
 import { DOTS_ACROSS, LineSpot } from './LineSpot';

@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
+import { rowAndColumn, squareAround } from '@/components/grid';
 import { colors } from '@/config/colors';
 import type { Claim } from '@/games/claims';
 import { BOXES_ACROSS } from '@/games/dotsAndBoxes';
 import { say } from '@/i18n';
 
 import { Drawing } from '../Drawing';
-import { rowAndColumn, squareAround } from '../grid';
 import { GLOW } from '../lastMove';
 import { MoveSpot, type SpotProps } from '../MoveSpot';
 import { SIDE_TONES } from '../SideMark';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Path, Rect } from 'react-native-svg';
 
 import { Card } from '@/components/Card';
+import { centreOf, pathAlong, type Grid } from '@/components/grid';
 import { colors } from '@/config/colors';
 import { palette } from '@/config/palette';
 import { COLUMNS, ROWS, type FourInARowState } from '@/games/fourInARow';
@@ -11,7 +12,6 @@ import { at, range } from '@/lib/lists';
 
 import type { GameBoardProps } from '../contract';
 import { Drawing } from '../Drawing';
-import { centreOf, pathAlong, type Grid } from '../grid';
 import { GLOW } from '../lastMove';
 import { MoveSpot, type SpotProps } from '../MoveSpot';
 import { SIDE_TONES } from '../SideMark';

@@ -3,16 +3,14 @@ import { StyleSheet } from 'react-native';
 import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
 import { Circle } from 'react-native-svg';
 
+import { squareAround } from '@/components/grid';
 import { colors } from '@/config/colors';
 import type { Side } from '@/games/contract';
+import { useOneShot } from '@/hooks/useOneShot';
 
 import { Drawing } from '../Drawing';
-import { squareAround } from '../grid';
 import { GLOW } from '../lastMove';
 import { SIDE_TONES, SideShape } from '../SideMark';
-import { useEntrance } from '../useEntrance';
-
-const FALL = { duration: 480, easing: Easing.bounce };
 
 interface ShapeProps {
   side: Side;
@@ -38,7 +36,7 @@ export const Disc = memo(function Disc({
   size,
   isLast,
 }: ShapeProps & { isLast: boolean }): ReactElement {
-  const progress = useEntrance(isLast, FALL);
+  const progress = useOneShot({ duration: isLast ? 480 : 0, easing: Easing.bounce });
   const falling = useAnimatedStyle(() => ({
     transform: [{ translateY: (progress.get() - 1) * y }],
   }));

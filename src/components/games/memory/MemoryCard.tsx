@@ -3,24 +3,23 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Picture } from '@/components/art/Picture';
+import { rowAndColumn, squareAt } from '@/components/grid';
 import { colors } from '@/config/colors';
 import { softShadow } from '@/config/layout';
 import { pictureName, type PictureId } from '@/content/pictures';
 import type { Claim } from '@/games/claims';
+import { useOneShot } from '@/hooks/useOneShot';
 import { say } from '@/i18n';
 
-import { rowAndColumn, squareAt } from '../grid';
 import { GLOW } from '../lastMove';
 import { MoveSpot, type SpotProps } from '../MoveSpot';
 import { SIDE_TONES, SideMark } from '../SideMark';
-import { useEntrance } from '../useEntrance';
 import { CARD_CORNER, CardBack } from './CardBack';
 
 const CARDS_ACROSS = 4;
-const TURN = { duration: 180 };
 
 function Turning({ style, ...rest }: ViewProps): ReactElement {
-  const progress = useEntrance(true, TURN);
+  const progress = useOneShot({ duration: 180 });
   const widening = useAnimatedStyle(() => ({
     transform: [{ scaleX: 0.2 + 0.8 * progress.get() }],
   }));

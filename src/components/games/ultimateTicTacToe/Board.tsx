@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { Card } from '@/components/Card';
+import { centreOf, pathAlong, squareAt } from '@/components/grid';
 import { otherSide } from '@/games/contract';
 import { placeOf, SPAN, type UltimateState } from '@/games/ultimateTicTacToe';
 import { at } from '@/lib/lists';
 
 import type { GameBoardProps } from '../contract';
 import { Drawing } from '../Drawing';
-import { centreOf, pathAlong, squareAt } from '../grid';
 import { SIDE_TONES, SideShape } from '../SideMark';
 import { SmallBoard } from './SmallBoard';
 

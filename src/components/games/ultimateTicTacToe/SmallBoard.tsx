@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Rect } from 'react-native-svg';
 
+import { squareAt } from '@/components/grid';
 import { colors, tones } from '@/config/colors';
 import { palette } from '@/config/palette';
 import type { Claim } from '@/games/claims';
@@ -12,7 +13,6 @@ import { at } from '@/lib/lists';
 
 import type { GameBoardProps } from '../contract';
 import { Drawing } from '../Drawing';
-import { squareAt } from '../grid';
 import { GLOW, withLastMove } from '../lastMove';
 import { MoveSpot, type SpotProps } from '../MoveSpot';
 import { SIDE_TONES, SideMark } from '../SideMark';

@@ -1,7 +1,5 @@
 import type { ViewStyle } from 'react-native';
 
-import type { Line } from '@/games/claims';
-
 /** Equal squares, numbered by rows from the top left. */
 export interface Grid {
   columns: number;
@@ -34,7 +32,7 @@ export function squareAt(index: number, grid: Grid): ViewStyle {
 }
 
 /** SVG path data through the centres of each line's squares. */
-export function pathAlong(lines: readonly Line[], grid: Grid): string {
+export function pathAlong(lines: readonly (readonly number[])[], grid: Grid): string {
   const point = (index: number): string => {
     const { x, y } = centreOf(index, grid);
     return `${x} ${y}`;

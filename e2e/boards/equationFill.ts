@@ -1,1 +1,0 @@
-export { blanksHands as equationFillHands } from './blanks';

@@ -1,1 +1,0 @@
-export { blanksHands as numberGridHands } from './blanks';

@@ -1,1 +1,0 @@
-export { choiceHands as patternMatchHands } from './choice';

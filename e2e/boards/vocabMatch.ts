@@ -1,1 +1,0 @@
-export { tileHands as vocabMatchHands } from './tiles';

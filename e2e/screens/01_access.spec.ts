@@ -8,9 +8,11 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 /** Controls with no role or label, targets too small for a child, and words that do not fit. */
 function findFaults() {
   const onShow = (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]');
+  const scrolls = (element) => getComputedStyle(element).overflowY === 'auto';
+  const focusable = [...document.querySelectorAll('[tabindex="0"], input')];
   const faults = [];
 
-  for (const control of [...document.querySelectorAll('[tabindex="0"], input')].filter(onShow)) {
+  for (const control of focusable.filter((element) => onShow(element) && !scrolls(element))) {
     const { width, height } = control.getBoundingClientRect();
     const onBoard =
       control.closest('[data-testid$="-board"]') && !/^pad-/.test(control.dataset.testid);

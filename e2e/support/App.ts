@@ -49,7 +49,7 @@ export class App {
     const session = await this.page.context().newCDPSession(this.page);
     const touch = (type, ...touchPoints) =>
       session.send('Input.dispatchTouchEvent', { type, touchPoints });
-    await touch('touchStart', from);
+    await touch('touchStart', { x: from.x, y: from.y });
     for (const share of [0.25, 0.5, 0.75, 1]) {
       await touch('touchMove', {
         x: from.x + (to.x - from.x) * share,

@@ -32,6 +32,8 @@ export function ScrollingColumn({ align = 'flex-start', above, children }: Props
   return (
     <ScrollView
       ref={scroller}
+      // So that a keyboard can scroll a column that holds only text.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}
       onLayout={revealField}

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -25,6 +25,8 @@ import { loadGame, selectUnfinishedKind } from '@/store/game';
 import { selectSubscribed } from '@/store/subscription';
 
 const SHELVES = [GAME_KINDS.slice(0, 2), GAME_KINDS.slice(2)];
+/** As a share of the screen's width, so that a tall phone does not stretch the boxes. */
+const TALLEST_SHELF = 0.64;
 
 function GameBox({ kind }: { kind: GameKind }): ReactElement {
   const { t } = useTranslation();
@@ -68,6 +70,7 @@ export function GamesHubScreen(): ReactElement {
   const navigation = useFarmNavigation();
   const dispatch = useFarmDispatch();
   const unfinished = useFarmSelector(selectUnfinishedKind);
+  const { width } = useWindowDimensions();
   const [dropped, setDropped] = useState(false);
 
   useEffect(() => void dispatch(loadGame()).then(setDropped), [dispatch]);
@@ -83,7 +86,7 @@ export function GamesHubScreen(): ReactElement {
           </Note>
         )}
         {SHELVES.map((kinds) => (
-          <View key={kinds.join()} style={styles.shelf}>
+          <View key={kinds.join()} style={[styles.shelf, { maxHeight: width * TALLEST_SHELF }]}>
             {kinds.map((kind) => (
               <GameBox key={kind} kind={kind} />
             ))}
@@ -105,7 +108,7 @@ export function GamesHubScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cupboard: { flex: 1, gap: space.md, padding: space.md },
+  cupboard: { flex: 1, justifyContent: 'center', gap: space.md, padding: space.md },
   shelf: { flex: 1, flexDirection: 'row', gap: space.md },
   box: { flex: 1, padding: space.sm, paddingVertical: space.lg },
   padlock: { position: 'absolute', top: space.md, right: space.md },

@@ -30,7 +30,7 @@ export function RemovePlayerScreen({ route }: ScreenProps<'RemovePlayer'>): Reac
       picture={<AvatarPicture avatar={player.avatar} size={72 * scale} />}
       message={t('remove.message')}
       keepLabel={t('remove.keep')}
-      confirmLabel={t('remove.player', { name: player.name })}
+      confirmLabel={t('remove.confirm')}
       confirmIcon="trash"
       onConfirm={remove}
     />

@@ -28,7 +28,7 @@ function PlanDetails(): ReactElement {
   const { t } = useTranslation();
   const { scale } = useLayout();
   return (
-    <ScrollingColumn>
+    <ScrollingColumn align="center">
       <Section title={PLAN.name} mark={<PlaceArt place="barn" width={64 * scale} />}>
         <Note icon="infinite" tone={tones.main}>
           {t('subscription.everything')}

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Arrive } from '@/components/Arrive';
+import { Landscape } from '@/components/art/farm/Landscape';
+import { PLACE_ASPECT, PlaceArt } from '@/components/art/farm/PlaceArt';
 import { Ponder } from '@/components/art/Ponder';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Footer } from '@/components/Footer';
+import { Measured, type Frame } from '@/components/Measured';
 import { useFarmNavigation, type ScreenProps } from '@/components/navigation/routes';
 import { Petals } from '@/components/Petals';
 import { arrange, Row } from '@/components/Row';
@@ -21,11 +25,28 @@ import { useFarmSelector, useStandingInView } from '@/hooks/useStore';
 import { range } from '@/lib/lists';
 import { nextPageAfter } from '@/rules/access';
 import { MAX_STARS } from '@/rules/stars';
+import type { WorldKey } from '@/rules/worlds';
 import { selectSubscribed } from '@/store/subscription';
 
 import { RewardCards } from './RewardCards';
 
 const STAR_INTERVAL = 300;
+const SKY_SHARE = 0.15;
+const LEAST_PICTURE_HEIGHT = 70;
+
+/** Ponder, at the place where the page was solved. The picture gives way to good news. */
+function PonderAt({ world, width, height }: Frame & { world: WorldKey }): ReactElement | null {
+  if (height < LEAST_PICTURE_HEIGHT) return null;
+  const size = Math.min(height * 0.9, width * 0.46);
+  return (
+    <View style={[styles.yard, { height, paddingBottom: (height - size) / 3 }]}>
+      <Arrive>
+        <Ponder size={size * 0.7} />
+      </Arrive>
+      <PlaceArt place={world} width={size * PLACE_ASPECT} />
+    </View>
+  );
+}
 
 function ArrivingStars({ earned }: { earned: number }): ReactElement {
   const { t } = useTranslation();
@@ -54,31 +75,30 @@ function ArrivingStars({ earned }: { earned: number }): ReactElement {
 
 export function CelebrationScreen({ route }: ScreenProps<'Celebration'>): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const navigation = useFarmNavigation();
   const openPage = useOpenPage();
   const { reward, workbook } = route.params;
   const nextPage = nextPageAfter(useStandingInView(), workbook, useFarmSelector(selectSubscribed));
   // The cheer is for the effort, so it names what came on top of solving.
   const [, effort = 'solved'] = reward.gritReasons;
-  // Ponder steps back to make room for a new world.
-  const ponderSize = height * (reward.newWorlds.length > 0 ? 0.14 : 0.2);
 
   return (
-    <Screen testID="celebration-screen" tone={tones[reward.world]}>
-      <Petals />
-      <ScrollingColumn align="center">
-        <View style={arrange.centre}>
-          <Arrive>
-            <Ponder size={ponderSize} />
-          </Arrive>
-          <Text role="heading" variant="display" centred>
+    <Screen
+      testID="celebration-screen"
+      backdrop={(frame) => <Landscape {...frame} horizon={frame.height * SKY_SHARE} />}
+    >
+      <ScrollingColumn
+        above={<Measured>{(frame) => <PonderAt world={reward.world} {...frame} />}</Measured>}
+      >
+        <Card style={[arrange.centre, styles.cheer]}>
+          <Text role="heading" variant="display" color={tones[reward.world].ink} centred>
             {t(`celebration.cheers.${effort}`)}
           </Text>
           <ArrivingStars earned={reward.stars} />
-        </View>
+        </Card>
         <RewardCards reward={reward} />
       </ScrollingColumn>
+      <Petals />
       <Footer stacked>
         {nextPage && (
           <Button
@@ -100,4 +120,8 @@ export function CelebrationScreen({ route }: ScreenProps<'Celebration'>): ReactE
   );
 }
 
-const styles = StyleSheet.create({ stars: { gap: space.xs, marginTop: space.xs } });
+const styles = StyleSheet.create({
+  yard: { flexDirection: 'row', alignItems: 'flex-end' },
+  cheer: { padding: space.sm },
+  stars: { gap: space.xs, marginTop: space.xs },
+});

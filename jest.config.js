@@ -34,6 +34,8 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest would leave one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...common,

@@ -1,7 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { PUZZLE_TYPES } from '@/rules/worlds';
-
 import app from '../../../app.json';
 import { solveOpenPage } from '../../../dev/autoPlay';
 import { createHousehold } from '../helpers/household';
@@ -27,19 +25,18 @@ describe.each(RELEASES)('a database stored by release %s', (release) => {
     expect(puzzles()).toEqual(before);
   });
 
-  it('has a page of each of its types that can be finished', async () => {
+  it('has a page of each type and level that can be finished', async () => {
     const home = await open();
     const { workbooks } = asStored.players.find(({ id }) => id === asStored.activePlayerId);
-    const finished = [];
+    const finished = new Set();
     for (const [workbook, { pages }] of Object.entries(workbooks)) {
-      for (const { index, puzzleType } of pages.filter(({ state }) => state === 'in_progress')) {
+      const unfinished = pages.filter(({ state }) => state === 'in_progress');
+      for (const { index, puzzleType, difficulty } of unfinished) {
         await home.openPage(workbook, index);
         expect(await home.dispatch(solveOpenPage(0))).toMatchObject({ stars: 2 });
-        finished.push(puzzleType);
+        finished.add(`${puzzleType} ${difficulty}`);
       }
     }
-    expect(PUZZLE_TYPES.filter((type) => finished.includes(type)).length).toBeGreaterThanOrEqual(
-      11,
-    );
+    expect(finished.size).toBeGreaterThanOrEqual(55);
   });
 });

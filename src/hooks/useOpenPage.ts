@@ -18,6 +18,8 @@ export function useOpenPage(): (page: PageAddress) => Promise<void> {
 
   return useCallback(
     async (page) => {
+      // The second half of a double tap would count as coming back to the page.
+      if (!navigation.isFocused()) return;
       const outcome = await dispatch(openPage(page));
       if (!outcome || !navigation.isFocused()) return;
       if (outcome === 'padlocked')

@@ -46,13 +46,7 @@ export const TurnBanner = memo(function TurnBanner(props: Props): ReactElement {
         ]}
       >
         {subject !== 'draw' && <SideMark side={subject} size={32 * scale} />}
-        <AnnouncedText
-          testID="game-banner"
-
-          variant="title"
-          color={tone.ink}
-          style={arrange.shrink}
-        >
+        <AnnouncedText testID="game-banner" variant="title" color={tone.ink} style={arrange.shrink}>
           {sentence()}
         </AnnouncedText>
       </Card>

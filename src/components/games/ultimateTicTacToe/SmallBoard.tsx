@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Rect } from 'react-native-svg';
 
@@ -20,9 +20,7 @@ import { SIDE_TONES, SideMark } from '../SideMark';
 /** A small board's corner radius, as a share of its side. */
 const CORNER = 0.115;
 
-function placeName(place: number): string {
-  return at(i18n.t('games.ultimate_ttt.places', { returnObjects: true }), place);
-}
+const PLACE_NAMES = i18n.t('games.ultimate_ttt.places', { returnObjects: true });
 
 interface SquareProps extends SpotProps {
   owner: Claim;
@@ -39,17 +37,21 @@ const Square = memo(function Square({
   ...spot
 }: SquareProps): ReactElement {
   const { board, cell } = placeOf(spot.move);
-  const label = say({
-    key: owner ? 'games.ultimate_ttt.taken' : 'games.ultimate_ttt.empty',
-    values: { board: placeName(board), cell: placeName(cell), name },
-  });
+  // One move can open or close nearly all 81 squares, and changes the words of only one.
+  const label = useMemo(
+    () =>
+      say({
+        key: owner ? 'games.ultimate_ttt.taken' : 'games.ultimate_ttt.empty',
+        values: { board: at(PLACE_NAMES, board), cell: at(PLACE_NAMES, cell), name },
+      }),
+    [board, cell, name, owner],
+  );
   return (
     <MoveSpot {...spot} label={label} style={squareAt(cell, { columns: SPAN, square: size })}>
       <View
         style={[
           styles.tile,
           { borderRadius: size * 0.2, backgroundColor: tint },
-
           spot.isLast && styles.last,
         ]}
       >
@@ -106,7 +108,7 @@ export const SmallBoard = memo(function SmallBoard({
     const isLast = lastCell !== null;
     const label = say({
       key: 'games.ultimate_ttt.won',
-      values: { board: placeName(board), name: names[result] },
+      values: { board: at(PLACE_NAMES, board), name: names[result] },
     });
     return (
       <View

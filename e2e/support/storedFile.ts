@@ -50,6 +50,10 @@ export async function writeDatabaseFile(page, database) {
   await closeApp(page);
   await page.evaluate(async (files) => {
     const root = await navigator.storage.getDirectory();
+    // Files are named at random, so any that an earlier launch left would be a second database.
+    for (const old of await Array.fromAsync(root.keys())) {
+      await root.removeEntry(old, { recursive: true });
+    }
     for (const { folder, name, base64 } of files) {
       const text = atob(base64);
       const bytes = new Uint8Array(text.length).map((_, at) => text.charCodeAt(at));

@@ -1,7 +1,11 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+
+// Metro would leave one core idle, which is half of a small machine.
+config.maxWorkers = availableParallelism();
 
 // expo-sqlite runs on WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');

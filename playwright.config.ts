@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
 
@@ -12,7 +11,8 @@ export default defineConfig({
   reporter: 'list',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: availableParallelism(),
+  // A journey spends much of its time waiting, so even two cores keep four busy.
+  workers: 4,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {

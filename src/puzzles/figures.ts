@@ -12,7 +12,7 @@ export const figureSchema = v.object({
   /** In clockwise order. */
   facing: v.picklist(['up', 'right', 'down', 'left']),
   perch: v.picklist(['leaf', 'flower', 'log']),
-  feet: v.picklist(['bare', 'boots', 'lostBoot']),
+  feet: v.picklist(['bare', 'boots', 'threeBoots']),
   eyes: v.picklist(['open', 'shut', 'winking']),
   feelers: v.picklist(['straight', 'curly']),
 });

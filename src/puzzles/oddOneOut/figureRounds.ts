@@ -37,7 +37,7 @@ const LEVELS: Record<3 | 4 | 5, Level> = {
   },
   5: {
     contrasts: [
-      ['count', 4, 5], ['count', 5, 6], ['feet', 'boots', 'lostBoot'],
+      ['count', 4, 5], ['count', 5, 6], ['feet', 'boots', 'threeBoots'],
       ['eyes', 'open', 'winking'], ['feelers', 'straight', 'curly'],
     ],
     noise: [

@@ -54,7 +54,7 @@ function perchOf({ perch }: Figure): Layer[] {
 function feetOf({ feet }: Figure): Layer[] {
   const legs = line('charcoal', 3, stamp(LEG, ...RIGHT_LEGS, ...LEFT_LEGS));
   if (feet === 'bare') return [legs];
-  const shod = feet === 'lostBoot' ? LEFT_LEGS.slice(1) : LEFT_LEGS;
+  const shod = feet === 'boots' ? LEFT_LEGS : [];
   return [legs, plump('purpleShade', 2, stamp(BOOT, ...RIGHT_LEGS), stamp(MIRRORED_BOOT, ...shod))];
 }
 

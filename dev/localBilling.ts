@@ -4,7 +4,7 @@ import { NO_ENTITLEMENT, type Entitlement } from '@/rules/entitlement';
 import type { BillingService } from '@/services/billing';
 
 export const FAULTS = ['unreachable', 'slow', 'refused'] as const;
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
 const STORAGE_KEY = 'local-billing-expiry';
 const PERIOD = 30 * DAY;
@@ -18,7 +18,7 @@ interface Surroundings {
   wait(milliseconds: number): Promise<void>;
 }
 
-export interface LocalBilling extends BillingService {
+interface LocalBilling extends BillingService {
   failNextCall(fault: Fault): void;
   endSubscription(): Promise<void>;
 }

@@ -25,7 +25,7 @@ export function openFirstPageOf(app: App, type) {
 }
 
 /** The page on screen, as it was last saved. */
-export async function savedProgress(app: App) {
+async function savedProgress(app: App) {
   await expect(app.find('puzzle-check')).toBeVisible();
   const [page] = (await app.database()).rows(
     "SELECT progressJson FROM pages WHERE state = 'in_progress' ORDER BY updatedAt DESC",

@@ -16,7 +16,7 @@ export const WALKERS: readonly PictureId[] = [
 ];
 
 export const PROPERTIES = ['fruit', 'instrument', 'headwear', 'wheels'] as const;
-export type Property = (typeof PROPERTIES)[number];
+type Property = (typeof PROPERTIES)[number];
 
 /** Things of one sort, split by a property that nobody would argue about. */
 export interface Category {

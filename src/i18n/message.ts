@@ -1,6 +1,6 @@
 import type { ParseKeys } from 'i18next';
 
-export type MessageKey = ParseKeys;
+type MessageKey = ParseKeys;
 
 /** A sentence as data, so that pure code can say things without knowing the language. */
 export interface Message {

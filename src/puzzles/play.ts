@@ -4,7 +4,7 @@ import { applyMove, type Advice, type Move } from './contract';
 import { stepOf, verdictsOf, type Progress } from './progress';
 import { puzzleFor } from './registry';
 
-export type CheckOutcome = 'solved' | 'mistakes' | 'keepGoing';
+type CheckOutcome = 'solved' | 'mistakes' | 'keepGoing';
 
 export function shownAdvice(progress: Progress): Advice | undefined {
   const hint = typeof progress.remark === 'number' ? progress.hints[progress.remark] : undefined;

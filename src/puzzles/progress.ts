@@ -34,7 +34,7 @@ const progressSchema = v.object({
 
 /** A page as the child has it: the puzzle, the answer so far and the hints given. */
 export type Progress = v.InferOutput<typeof progressSchema>;
-export type BoardState = Progress['boards'][number];
+type BoardState = Progress['boards'][number];
 export type GivenHint = Progress['hints'][number];
 
 export function startProgress(recipe: Recipe): Progress {

@@ -13,7 +13,7 @@ import { selectStanding, standingChanged } from './family';
 import { selectSubscribed } from './subscription';
 import type { State, Thunk } from './types';
 
-export interface PageOnScreen extends OpenPage {
+interface PageOnScreen extends OpenPage {
   /** What coming back to the page has just paid. */
   gritForReturning: number;
 }

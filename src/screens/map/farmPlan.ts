@@ -49,7 +49,7 @@ const SIDEWAYS: Arrangement = {
   ],
 };
 
-export interface FarmPlan {
+interface FarmPlan {
   horizon: number;
   lane: Point[];
   placeWidth: number;

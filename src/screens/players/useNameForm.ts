@@ -4,7 +4,7 @@ import { useFarmDispatch } from '@/hooks/useStore';
 import type { NameProblem, NameResult } from '@/rules/names';
 import type { Command } from '@/store/command';
 
-export interface NameForm {
+interface NameForm {
   field: { value: string; problem: NameProblem | undefined; onChangeText: (text: string) => void };
   submit: () => Promise<void>;
 }

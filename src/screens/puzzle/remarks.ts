@@ -8,7 +8,7 @@ import { puzzleFor } from '@/puzzles/registry';
 
 const NOTHING: Part[] = [];
 
-export interface Remark extends Advice {
+interface Remark extends Advice {
   background: string;
   pointsAtCheck: boolean;
 }

@@ -4,7 +4,7 @@ import { OpenError, type Database } from './database';
 import { FIRST_SCHEMA } from './schema';
 
 /** Migration N takes a database to version N. Add to the end; never change a released one. */
-export const MIGRATIONS: readonly string[] = [FIRST_SCHEMA];
+const MIGRATIONS: readonly string[] = [FIRST_SCHEMA];
 
 export async function migrate(database: Database): Promise<void> {
   const rows = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);

@@ -8,7 +8,7 @@ export interface PromptShape {
   cardsTall: number;
 }
 
-export interface ChoiceLayout {
+interface ChoiceLayout {
   columns: number;
   card: Frame;
   prompt: Frame;

@@ -2,7 +2,7 @@ import type { Frame } from '@/components/Measured';
 import { target } from '@/config/layout';
 import { space } from '@/config/spacing';
 
-export interface ClueLayout {
+interface ClueLayout {
   beside: boolean;
   gap: number;
   listWidth: number;

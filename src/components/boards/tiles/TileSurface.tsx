@@ -15,7 +15,7 @@ import { CarriedTile, cornersFor, Landing, spotStyles, tileLook } from './Tile';
 import { useTileDrag } from './useTileDrag';
 
 /** A card that a slot sits on, with the slot's clue. A tap or a drop on it counts for the slot. */
-export interface Holder {
+interface Holder {
   rect: Rect;
   part: Part;
   label: string;

@@ -1,3 +1,5 @@
+import '@/config/web.css';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from './App';

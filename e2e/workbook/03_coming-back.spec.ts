@@ -33,3 +33,12 @@ test('a half-done page comes back as it was, and returning pays once a day', asy
   await leave();
   await expectOnMap(app, { stars: 0, grit: 2 });
 });
+
+test("a stray slide across the screen is not the browser's Back", async ({ app }) => {
+  await app.launch(await household());
+  await app.tap('map-starter', 'workbook-page-1');
+  await expect(app.find('puzzle-board')).toBeVisible();
+  for (const y of [30, 90, 300]) await app.swipe({ x: 70, y }, { x: 350, y });
+  await fillIn(app, { steps: 2 });
+  await expect(app.find('puzzle-round-3')).toHaveAccessibleName(/Showing/);
+});

@@ -45,7 +45,10 @@ test(`a monkey's ${STEPS} taps, drags, backs and reloads break nothing`, async (
 
       const roll = random.int(1, 100);
       const back = controls.find(({ id }) => /header-back|dialog-close/.test(id));
-      const control = roll <= 8 && back ? back : random.pick(controls);
+      // Some curiosity takes it past the screens that chance keeps bringing it back to.
+      const untried = controls.filter(({ id }) => !tapped.has(id));
+      const choices = roll <= 40 && untried.length > 0 ? untried : controls;
+      const control = roll <= 5 && back ? back : random.pick(choices);
       if (roll <= 75) await tap(control).then(() => tapped.add(control.id));
       else if (roll <= 86) await tap(anywhere());
       else if (roll <= 98)
